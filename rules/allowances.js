@@ -1,0 +1,12 @@
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+
+/** Every rate limit and cap: how many uses fit in how many milliseconds. */
+export const ALLOWANCES = {
+  codesPerAddress: { uses: 5, per: 15 * MINUTE },
+  codesPerAddressDaily: { uses: 20, per: 24 * HOUR },
+  codesPerIp: { uses: 30, per: HOUR },
+  signInsPerIp: { uses: 60, per: 15 * MINUTE },
+  usernameChecks: { uses: 60, per: 10 * MINUTE },
+  writes: { uses: 300, per: MINUTE },
+};

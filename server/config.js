@@ -1,0 +1,70 @@
+import path from 'node:path';
+
+import envPaths from 'env-paths';
+import { z } from 'zod';
+
+import { email } from '../rules/auth.js';
+import { OperatorError } from './platform/errors.js';
+
+const commaSeparated = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(',').filter((entry) => entry.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
+const settings = z.object({
+  PORT: z.coerce.number('Use a number from 0 to 65535.').int().min(0).max(65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Use an address such as https://example.org.' }).optional(),
+  TRUSTED_PROXIES: commaSeparated(z.string().trim()),
+  DATA_DIR: z.string().default(envPaths('naturist-community', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Use postgres://user:password@host/database.')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtp://user:password@host:587 or smtps://…' }).optional(),
+  MAIL_FROM: email.optional(),
+  MODERATOR_EMAILS: commaSeparated(email),
+  OPERATOR_CONTACT: z.string().optional(),
+  NEUTRAL_NAME: z.string().default('Sunward'),
+  BILLING: z.enum(['simulated', 'off']).optional(),
+  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
+  APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_URL: z.url().default('https://appleid.apple.com'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+});
+
+export function readConfig(env, { local = false } = {}) {
+  const parsed = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
+  if (!parsed.success) {
+    throw new OperatorError(parsed.error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`).join('\n'));
+  }
+  const given = parsed.data;
+  return {
+    local,
+    port: given.PORT,
+    host: given.HOST,
+    publicUrl: given.PUBLIC_URL,
+    trustedProxies: given.TRUSTED_PROXIES,
+    dataDir: path.resolve(given.DATA_DIR),
+    databaseUrl: given.DATABASE_URL,
+    smtpUrl: given.SMTP_URL,
+    mailFrom: given.MAIL_FROM,
+    moderatorEmails: given.MODERATOR_EMAILS,
+    operatorContact: given.OPERATOR_CONTACT ?? given.MAIL_FROM ?? null,
+    neutralName: given.NEUTRAL_NAME,
+    billing: given.BILLING ?? (local ? 'simulated' : 'off'),
+    rateLimits: !(local && given.RATE_LIMITS === 'off'),
+    apple: given.APPLE_CLIENT_ID ? { clientId: given.APPLE_CLIENT_ID, url: given.APPLE_URL } : null,
+    logLevel: given.LOG_LEVEL ?? (local ? 'warn' : 'info'),
+  };
+}
+
+/** Only serving sends mail, so the other commands run without these settings. */
+export function requireMailSettings({ local, smtpUrl, mailFrom }) {
+  if (!smtpUrl && !local) {
+    throw new OperatorError('SMTP_URL: needed to email sign-in codes. To try the app without it, add --local.');
+  }
+  if (smtpUrl && !mailFrom) throw new OperatorError('MAIL_FROM: needed as the sender of sign-in codes.');
+}

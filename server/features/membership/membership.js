@@ -1,0 +1,37 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
+import { max } from 'date-fns/max';
+import { tz } from '@date-fns/tz';
+
+import { sql } from '../../platform/database/index.js';
+import { conflict, forbidden, invalid } from '../../platform/errors.js';
+
+const PERIODS = { weekly: addWeeks, yearly: addYears };
+
+/** Adds one period of a plan to whatever is left. Lifetime is never downgraded. */
+export function extendMembership(context, memberId, plan, providerRef) {
+  return context.transaction(async ({ db, clock, live }) => {
+    const held = await db.row(sql`select plan, period_end from members where id = ${memberId} for no key update`);
+    if (held.plan === 'lifetime') return;
+    const end = PERIODS[plan]?.(max([held.periodEnd ?? 0, clock.now()]), 1, { in: tz('UTC') });
+    await db.rows(sql`
+      update members set plan = ${plan}, period_end = ${end ? new Date(end) : null}, provider_ref = ${providerRef}
+      where id = ${memberId}`);
+    live.accessChanged(memberId);
+  });
+}
+
+export function redeemReceipt(context, viewer, { plan, receipt }) {
+  if (context.config.billing === 'off') throw forbidden('Memberships are not sold in the app.', 'billing_off');
+  if (!receipt.startsWith('sim_')) throw invalid({ receipt: 'This receipt was not accepted.' });
+
+  return context.transaction(async (context) => {
+    const { db, clock } = context;
+    const fresh = await db.row(sql`
+      insert into receipts (receipt, member_id, created_at) values (${receipt}, ${viewer.id}, ${clock.now()})
+      on conflict do nothing returning receipt`);
+    if (fresh) return extendMembership(context, viewer.id, plan, receipt);
+    const own = await db.row(sql`select receipt from receipts where receipt = ${receipt} and member_id = ${viewer.id}`);
+    if (!own) throw conflict('receipt_used', 'This receipt belongs to another account.');
+  });
+}

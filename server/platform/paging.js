@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { id, instant } from '../../rules/fields.js';
+import { invalid } from './errors.js';
+
+/** The usual sort key: a time, with the id to break ties. */
+export const timeAndId = z.tuple([instant.refine((time) => time >= '0001'), id]);
+
+/** The sort key that a cursor holds, or null on the first page. */
+export function readCursor(cursor, keySchema = timeAndId) {
+  if (!cursor) return null;
+  try {
+    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw invalid({ cursor: 'Pass the `next` value of the previous page.' });
+  }
+}
+
+/** Makes `{items, next}` from a query that asked for `limit + 1` rows. */
+export function toPage(rows, limit, keyOf = (row) => [row.createdAt, row.id]) {
+  const items = rows.slice(0, limit);
+  const next = rows.length > limit ? Buffer.from(JSON.stringify(keyOf(items.at(-1)))).toString('base64url') : null;
+  return { items, next };
+}
