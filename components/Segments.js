@@ -1,0 +1,48 @@
+import { radius, size, space } from '../constants/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+/** `options` are `{value, label, count}`. */
+export function Segments({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <Row role="tablist" gap="none" style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            haptic
+            key={option.value}
+            role="tab"
+            label={option.count ? `${option.label}, ${option.count}` : option.label}
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <AppText variant="strong" tone={selected ? 'onAccent' : 'muted'} numberOfLines={1}>
+              {option.label}
+            </AppText>
+            <CountBadge count={option.count} />
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: { padding: 2, borderRadius: radius.md, backgroundColor: colors.well },
+  segment: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: 14,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

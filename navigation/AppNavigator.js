@@ -1,0 +1,46 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Constants from 'expo-constants';
+
+import { CentredScreen } from '../components/CentredScreen';
+import { QueryStatus } from '../components/QueryStatus';
+import { useGate } from '../hooks/useGate';
+import { useServerFacts } from '../hooks/useServerFacts';
+import { useTheme } from '../hooks/useTheme';
+import { linking } from './linking';
+import { routesAt } from './routes';
+
+const Pages = createNativeStackNavigator();
+
+export function AppNavigator() {
+  const { gate, account } = useGate();
+  const { dark } = useTheme();
+  const neutralName = useServerFacts().data?.name ?? Constants.expoConfig?.name;
+
+  if (!gate) {
+    return (
+      <CentredScreen>
+        <QueryStatus query={account} />
+      </CentredScreen>
+    );
+  }
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={dark ? DarkTheme : DefaultTheme}
+      documentTitle={{ formatter: () => neutralName }}
+    >
+      <BottomSheetModalProvider>
+        <Pages.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
+          <Pages.Group navigationKey={gate}>
+            {routesAt(gate, account.data?.role).map(({ name, component, options }) => (
+              <Pages.Screen key={name} name={name} component={component} options={options} />
+            ))}
+          </Pages.Group>
+        </Pages.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import { buildWebApp } from './setup.js';
+
+await buildWebApp();

@@ -1,0 +1,83 @@
+import EventEmitter from 'eventemitter3';
+
+import { useConnectionStore } from '../stores/connectionStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { serverAddress } from './serverAddress';
+
+const PATIENCE_MS = 10_000;
+const GATE_CODES = ['setup_required', 'membership_required', 'suspended'];
+
+/** Emits `unauthorized` and `gateClosed`. */
+export const apiEvents = new EventEmitter();
+
+/** A refusal by the server or, with status 0, a call that got no answer (`offline` or `timeout`). */
+export class ApiError extends Error {
+  constructor(status, { code, message, fields }) {
+    super(message);
+    Object.assign(this, { status, code, fields });
+  }
+
+  /** Whether the same call may succeed later, so that a queue should keep trying. */
+  get temporary() {
+    return [0, 401, 429].includes(this.status) || this.status >= 500 || GATE_CODES.includes(this.code);
+  }
+}
+
+export const authHeaders = (token = useSessionStore.getState().token) =>
+  token ? { Authorization: `Bearer ${token}` } : {};
+
+/** The body of an answer, or the `ApiError` that it amounts to. */
+export function readAnswer({ status, text, token }) {
+  let body;
+  try {
+    body = JSON.parse(text);
+  } catch {
+    // A proxy or a captive portal answered in the server's place.
+    throw new ApiError(503, { code: 'unavailable' });
+  }
+  useConnectionStore.setState({ online: true });
+  if (status < 400) return body;
+  if (token && token === useSessionStore.getState().token) {
+    if (status === 401) apiEvents.emit('unauthorized');
+    if (GATE_CODES.includes(body.code)) apiEvents.emit('gateClosed');
+  }
+  throw new ApiError(status, body);
+}
+
+export function noAnswer(code) {
+  if (code === 'offline') useConnectionStore.setState({ online: false });
+  return new ApiError(0, { code });
+}
+
+function withQuery(path, query = {}) {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
+  return given.length > 0 ? `${path}?${new URLSearchParams(given)}` : path;
+}
+
+async function call(method, path, body, { token = useSessionStore.getState().token } = {}) {
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
+  let answer;
+  try {
+    const response = await fetch(serverAddress + path, {
+      method,
+      headers: { ...authHeaders(token), ...(body && { 'Content-Type': 'application/json' }) },
+      body: body && JSON.stringify(body),
+      signal: patience.signal,
+    });
+    answer = { status: response.status, text: await response.text(), token };
+  } catch {
+    throw noAnswer(patience.signal.aborted ? 'timeout' : 'offline');
+  } finally {
+    clearTimeout(timer);
+  }
+  return readAnswer(answer);
+}
+
+export const api = {
+  get: (path, query, options) => call('GET', withQuery(path, query), undefined, options),
+  post: (path, body) => call('POST', path, body),
+  put: (path, body) => call('PUT', path, body),
+  patch: (path, body) => call('PATCH', path, body),
+  delete: (path) => call('DELETE', path),
+};

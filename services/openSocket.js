@@ -1,0 +1,3 @@
+import { authHeaders } from './ApiService';
+
+export const openSocket = (url, token) => new WebSocket(url, [], { headers: authHeaders(token) });

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether our own server can be reached. */
+export const useConnectionStore = create(() => ({ online: true }));

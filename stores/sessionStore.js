@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useSessionStore = create(() => ({ restored: false, token: null }));
