@@ -37,7 +37,8 @@ function AboveKeyboard({ children }) {
 
 /**
  * Open for as long as it is rendered. It fits its content, or with `tall` takes most of the screen and leaves
- * scrolling to its children. Its content sees the navigator but not the screen's route.
+ * scrolling to its children.
+ * A portal draws them one render late, so the state of a text input must live in a child, or keys get lost.
  */
 export function Sheet({ title, onClose, tall, children }) {
   const { t } = useTranslation();
