@@ -1,52 +1,31 @@
-import EventEmitter from 'eventemitter3';
+import { AppState } from 'react-native';
 
 import { useSessionStore } from '../stores/sessionStore';
+import { onBackOnline } from './ConnectionService';
 import { openSocket } from './openSocket';
 import { refresh } from './QueryService';
+import { createReconnectingSocket } from './reconnectingSocket';
 import { serverAddress } from './serverAddress';
 
-const events = new EventEmitter();
-let current = null;
+const socket = createReconnectingSocket(() =>
+  openSocket(`${serverAddress.replace(/^http/, 'ws')}/socket`, useSessionStore.getState().token),
+);
 
 /** The session's one socket. Beside the server's events it emits `open` and `close`. */
 export const SocketService = {
-  /** Returns the function that stops listening. */
-  on(event, listener) {
-    events.on(event, listener);
-    return () => events.off(event, listener);
-  },
-
-  /** Says whether the frame left. */
-  send(event, data) {
-    if (current?.readyState !== WebSocket.OPEN) return false;
-    current.send(JSON.stringify({ event, data }));
-    return true;
-  },
+  on: socket.on,
+  send: socket.send,
 
   start() {
-    let timer;
-    let failures = 0;
-    function connect() {
-      current = openSocket(`${serverAddress.replace(/^http/, 'ws')}/socket`, useSessionStore.getState().token);
-      current.onopen = () => {
-        failures = 0;
-        events.emit('open');
-      };
-      current.onmessage = ({ data }) => {
-        const frame = JSON.parse(data);
-        events.emit(frame.event, frame.data);
-      };
-      current.onclose = () => {
-        events.emit('close');
-        refresh('me');
-        timer = setTimeout(connect, Math.min(500 * 2 ** failures++, 15_000) * (0.5 + Math.random() / 2));
-      };
-    }
-    connect();
-    return () => {
-      clearTimeout(timer);
-      current.onclose = null;
-      current.close();
-    };
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && socket.wake());
+    const stops = [
+      // A refused handshake hides its reason, so whatever the close code, the account says whether the member
+      // was signed out, stopped at the gate or is just offline.
+      socket.on('close', () => refresh('me')),
+      onBackOnline(socket.wake),
+      () => foreground.remove(),
+      socket.start(),
+    ];
+    return () => stops.forEach((stop) => stop());
   },
 };
