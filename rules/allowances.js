@@ -9,4 +9,5 @@ export const ALLOWANCES = {
   signInsPerIp: { uses: 60, per: 15 * MINUTE },
   usernameChecks: { uses: 60, per: 10 * MINUTE },
   writes: { uses: 300, per: MINUTE },
+  placeSuggestions: { uses: 10, per: 24 * HOUR },
 };
