@@ -8,6 +8,7 @@ export const ALLOWANCES = {
   codesPerIp: { uses: 30, per: HOUR },
   signInsPerIp: { uses: 60, per: 15 * MINUTE },
   usernameChecks: { uses: 60, per: 10 * MINUTE },
+  reports: { uses: 60, per: HOUR },
   writes: { uses: 300, per: MINUTE },
   placeSuggestions: { uses: 10, per: 24 * HOUR },
 };

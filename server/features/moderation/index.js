@@ -1,1 +1,4 @@
-export const moderation = {};
+import { eraseOldEvidence, forgetErasedCases } from './evidence.js';
+import { memberRoutes } from './memberRoutes.js';
+
+export const moderation = { routes: memberRoutes, sweeps: [eraseOldEvidence], on: { purged: forgetErasedCases } };

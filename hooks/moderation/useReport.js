@@ -1,0 +1,27 @@
+import { t } from 'i18next';
+
+import { reportBody } from '../../rules/reports';
+import { api } from '../../services/ApiService';
+import { refreshEverything } from '../../services/QueryService';
+import { showToast } from '../../stores/overlayStore';
+import { useSchemaForm } from '../useSchemaForm';
+
+/** The report form. `send(reason)` files it in one tap. */
+export function useReport({ targetType, targetId }, onDone) {
+  const form = useSchemaForm(
+    reportBody.omit({ targetType: true, targetId: true }),
+    { note: '', alsoBlock: false },
+    async (report) => {
+      await api.post('/reports', { ...report, targetType, targetId });
+      onDone(report);
+      showToast(t(report.alsoBlock ? 'moderation:report.sentAndBlocked' : 'moderation:report.sent'));
+      refreshEverything();
+    },
+  );
+
+  function send(reason) {
+    form.setValue('reason', reason);
+    return form.submit();
+  }
+  return { form, send };
+}
