@@ -1,1 +1,3 @@
-export const people = {};
+import { noteHiding, userSubject } from './subject.js';
+
+export const people = { subjects: { user: userSubject }, on: { visibilityChanged: noteHiding } };
