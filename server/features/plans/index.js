@@ -1,1 +1,3 @@
-export const plans = {};
+import { planIsVisible } from './visibility.js';
+
+export const plans = { subjects: { plan: { visible: planIsVisible } } };

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+import { PLAN_STATUSES } from '../../../rules/plans.js';
+import { raw, sql } from '../../platform/database/index.js';
+import { memberCard, memberSchema } from '../members/card.js';
+import { areFriends } from '../members/visibility.js';
+import { canSeeGuest, canSeeHost, canSeePlan, joinMine, viewerTakesPart } from './visibility.js';
+
+const FACES = raw('3');
+
+export const placeOfPlanSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.string(),
+  countryCode: z.string(),
+  timeZone: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+});
+
+export const planCardSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  startsAt: z.string(),
+  endsAt: z.string(),
+  place: placeOfPlanSchema,
+  host: memberSchema.nullable(),
+  capacity: z.int().nullable(),
+  attendeeCount: z.int(),
+  full: z.boolean(),
+  cancelled: z.boolean(),
+  needsApproval: z.boolean(),
+  newcomerFriendly: z.boolean(),
+  myStatus: z.enum(PLAN_STATUSES),
+  invitation: z.enum(['guest', 'cohost']).nullable(),
+  friendsGoing: z.object({ count: z.int(), faces: z.array(memberSchema) }),
+});
+
+/** Null stands for a plan that the viewer may not see. */
+export const sharedPlanSchema = planCardSchema.nullable();
+
+export const planCountsSchema = z.object({ hosted: z.int(), attended: z.int() });
+
+const isoInstant = (column) => raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+/** The viewer's friends who are going and have not kept their names off the list. */
+export const fromFriendsGoing = sql`
+  from plan_members seat join members guest on guest.id = seat.member_id
+  where seat.plan_id = plan.id and seat.status in ('going', 'host')
+    and ${areFriends('viewer', 'guest')} and ${canSeeGuest}`;
+
+/** What and where a plan is, and where the viewer stands with it. It names no member. */
+export const planOutline = sql`jsonb_build_object(
+  'id', plan.id, 'title', plan.title,
+  'startsAt', ${isoInstant('plan.starts_at')}, 'endsAt', ${isoInstant('plan.ends_at')},
+  'place', (
+    select jsonb_build_object(
+      'id', id, 'name', name, 'type', type, 'countryCode', country_code, 'timeZone', time_zone, 'lat', lat, 'lng', lng)
+    from places where id = plan.place_id),
+  'cancelled', plan.cancelled_at is not null,
+  'myStatus', case when ${viewerTakesPart} then mine.status else 'none' end)`;
+
+/** `plan` as a JSON column. The query must have `mine`, and must check `canSeePlan`. */
+export const planCard = (now) => sql`(${planOutline} || jsonb_build_object(
+  'host', (select ${memberCard('host', now)} from members host where host.id = plan.host_id and ${canSeeHost}),
+  'capacity', plan.capacity, 'attendeeCount', plan.attendee_count,
+  'full', plan.attendee_count >= plan.capacity is true,
+  'needsApproval', plan.needs_approval, 'newcomerFriendly', plan.newcomer_friendly, 'invitation', mine.invitation,
+  'friendsGoing', (
+    select jsonb_build_object(
+      'count', count(*), 'faces', coalesce((array_agg(${memberCard('guest', now)} order by seat.turn))[:${FACES}], '{}'))
+    ${fromFriendsGoing})))`;
+
+/** The card of a plan that a post or a message points at, or null unless `viewer` may see that plan. */
+export const sharedPlanCard = (planId, now) =>
+  sql`(select ${planCard(now)} from plans plan ${joinMine} where plan.id = ${planId} and ${canSeePlan})`;
+
+/** How many plans that took place a member hosted and attended, as a JSON column. */
+export const planCounts = (member, now) => sql`(
+  select json_build_object(
+    'hosted', count(*) filter (where seat.status = 'host'), 'attended', count(*) filter (where seat.status = 'going'))
+  from plan_members seat join plans plan on plan.id = seat.plan_id
+  where seat.member_id = ${raw(member)}.id and seat.status in ('going', 'host')
+    and plan.ends_at <= ${now} and plan.cancelled_at is null and not plan.withheld)`;

@@ -1,0 +1,34 @@
+import { t } from 'i18next';
+
+import { toWallClock } from '../rules/wallClock';
+
+const DAY = { weekday: 'short', day: 'numeric', month: 'short' };
+
+export const formatInZone = (instant, timeZone, parts) =>
+  new Date(instant).toLocaleString(undefined, { ...parts, timeZone });
+
+/** "Sat 10 Jul", with the year unless it is this one. */
+export function formatDay(instant, timeZone) {
+  const isThisYear = toWallClock(instant, timeZone).date.startsWith(new Date().getFullYear());
+  return formatInZone(instant, timeZone, { ...DAY, year: isThisYear ? undefined : 'numeric' });
+}
+
+const formatHour = (instant, timeZone) => formatInZone(instant, timeZone, { timeStyle: 'short' });
+
+export const formatMoment = (instant, timeZone) =>
+  t('plans:time.moment', { day: formatDay(instant, timeZone), time: formatHour(instant, timeZone) });
+
+/** From start to end on the clocks of `timeZone`, or without one on the device's. */
+export function formatSpan({ startsAt, endsAt }, timeZone) {
+  const sameDay = toWallClock(startsAt, timeZone).date === toWallClock(endsAt, timeZone).date;
+  const formatEnd = sameDay ? formatHour : formatMoment;
+  return t('plans:time.span', { start: formatMoment(startsAt, timeZone), end: formatEnd(endsAt, timeZone) });
+}
+
+export function differsFromOwnTime(instant, timeZone) {
+  const [there, here] = [toWallClock(instant, timeZone), toWallClock(instant)];
+  return there.time !== here.time || there.date !== here.date;
+}
+
+/** "Europe/Berlin" as "Berlin". */
+export const zoneName = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
