@@ -5,8 +5,6 @@ import { api } from '../../services/ApiService';
 import { refreshContacts } from '../../services/chat/contacts';
 import { confirm } from '../../stores/overlayStore';
 
-export const sendRequest = (body) => api.post('/requests', body).finally(refreshContacts);
-
 /** What a member can do about a request or a friendship. `busy` lasts until the lists show the result. */
 export function useRequestActions() {
   const { t } = useTranslation('chat');

@@ -19,7 +19,8 @@ export function createChatEngine({ socket, api, uploads, stores, memberId, newId
 
   function note(table, key, value) {
     const { [key]: before, ...others } = stores.passing.getState()[table];
-    if (before !== value) stores.passing.setState({ [table]: value === undefined ? others : { ...others, [key]: value } });
+    if (before !== value)
+      stores.passing.setState({ [table]: value === undefined ? others : { ...others, [key]: value } });
   }
 
   const onProgress = (clientId, fraction) => note('progress', clientId, fraction);

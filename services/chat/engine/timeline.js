@@ -14,8 +14,10 @@ function merge(messages, incoming) {
   return [...byId.values()].sort(bySeq);
 }
 
-/** Whether the message comes before all that are held, so that taking it would leave a gap. */
-export const isOutOfReach = (thread, message) => thread.hasOlder && message.seq < thread.messages[0]?.seq;
+/** Whether the message is older than all that are held, so that taking it would leave a gap. */
+export function isOutOfReach({ messages, hasOlder }, message) {
+  return hasOlder && (messages.length > 0 ? message.seq < messages[0].seq : message.version > message.seq);
+}
 
 export function withChanges(thread, changed) {
   const wanted = changed.filter((message) => !isOutOfReach(thread, message));
