@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { raise } from '../../platform/context.js';
 import { sql } from '../../platform/database/index.js';
 import { found, invalid } from '../../platform/errors.js';
 import { requireOpenGate } from '../auth/admission.js';
@@ -55,6 +56,7 @@ export function fileReport(context, viewer, { targetType: namedType, targetId, r
       await db.rows(sql`update reports set snapshot = ${snapshot} where id = ${report.id}`);
     }
     if (quarantines) await setWithholding(context, reportCase, true);
+    await raise(context, 'reported', { reporterId: viewer.id, targetType, targetId });
     if (alsoBlock && authorId) await block(context, viewer.id, authorId);
     return { ...report, state: 'open' };
   });

@@ -8,7 +8,7 @@ const subjectOf = ({ features }, type) => features.find((feature) => feature.sub
 /** What the owning feature knows of a thing, if it ever reached the reporter. */
 export async function findEvidence(context, reporter, { targetType, targetId }) {
   for (const type of SUBJECTS_OF[targetType] ?? [targetType]) {
-    const evidence = await subjectOf(context, type)?.evidence(context, reporter, targetId);
+    const evidence = await subjectOf(context, type)?.evidence?.(context, reporter, targetId);
     if (evidence) return { ...evidence, targetType: type };
   }
 }
