@@ -25,8 +25,8 @@ export function createMovableClock() {
 }
 
 /** The real server on a free port and an empty store, with a clock that tests can move. */
-export async function startTestServer({ env, local = true } = {}) {
-  const storage = await createStorage();
+export async function startTestServer({ env, local = true, storage } = {}) {
+  storage ??= await createStorage();
   const settings = { PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error', ...storage.env, ...env };
   const clock = createMovableClock();
   const printed = [];
