@@ -9,6 +9,7 @@ export const ALLOWANCES = {
   signInsPerIp: { uses: 60, per: 15 * MINUTE },
   usernameChecks: { uses: 60, per: 10 * MINUTE },
   reports: { uses: 60, per: HOUR },
+  exports: { uses: 5, per: HOUR },
   writes: { uses: 300, per: MINUTE },
   placeSuggestions: { uses: 10, per: 24 * HOUR },
 };

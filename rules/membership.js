@@ -19,3 +19,5 @@ export function membershipState(membership, now) {
   if (now >= paidUntil(membership)) return 'expired';
   return membership.periodEnd && now >= new Date(membership.periodEnd) ? 'grace' : 'active';
 }
+
+export const simulatedLapseBody = z.strictObject({ state: z.enum(['grace', 'expired']) });

@@ -31,9 +31,26 @@ const settings = z.object({
   BILLING: z.enum(['simulated', 'off']).optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   APPLE_CLIENT_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY', 'Give the text of the .p8 file.').optional(),
   APPLE_URL: z.url().default('https://appleid.apple.com'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
+
+/** Signing in needs only the client id, but deleting an account must revoke its token, which needs the key. */
+function appleSettings(given) {
+  if (!given.APPLE_CLIENT_ID) return null;
+  const missing = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'].find((name) => !given[name]);
+  if (missing) throw new OperatorError(`${missing}: needed when APPLE_CLIENT_ID is set.`);
+  return {
+    clientId: given.APPLE_CLIENT_ID,
+    teamId: given.APPLE_TEAM_ID,
+    keyId: given.APPLE_KEY_ID,
+    privateKey: given.APPLE_PRIVATE_KEY,
+    url: given.APPLE_URL,
+  };
+}
 
 export function readConfig(env, { local = false } = {}) {
   const parsed = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
@@ -56,7 +73,7 @@ export function readConfig(env, { local = false } = {}) {
     neutralName: given.NEUTRAL_NAME,
     billing: given.BILLING ?? (local ? 'simulated' : 'off'),
     rateLimits: !(local && given.RATE_LIMITS === 'off'),
-    apple: given.APPLE_CLIENT_ID ? { clientId: given.APPLE_CLIENT_ID, url: given.APPLE_URL } : null,
+    apple: appleSettings(given),
     logLevel: given.LOG_LEVEL ?? (local ? 'warn' : 'info'),
   };
 }

@@ -12,6 +12,7 @@ import { notifications } from './notifications/index.js';
 import { people } from './people/index.js';
 import { places } from './places/index.js';
 import { plans } from './plans/index.js';
+import { policies } from './policies/index.js';
 import { profile } from './profile/index.js';
 import { requests } from './requests/index.js';
 import { socket } from './socket/index.js';
@@ -32,6 +33,7 @@ export const features = [
   places,
   plans,
   moderation,
+  policies,
   account,
   media,
   backup,

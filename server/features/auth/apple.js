@@ -7,7 +7,7 @@ import { sql } from '../../platform/database/index.js';
 import { forbidden, unauthorized, unavailable } from '../../platform/errors.js';
 import { accountFor } from './accounts.js';
 
-const ISSUER = 'https://appleid.apple.com';
+export const APPLE_ISSUER = 'https://appleid.apple.com';
 const refused = () => unauthorized('Apple did not confirm this sign-in. Please try again.');
 
 /** Returns the function that turns an Apple identity token into an account id. */
@@ -18,7 +18,7 @@ export function createAppleSignIn(context) {
   async function readClaims(identityToken) {
     try {
       const { payload } = await jwtVerify(identityToken, keys, {
-        issuer: ISSUER,
+        issuer: APPLE_ISSUER,
         audience: config.apple.clientId,
         algorithms: ['RS256'],
         requiredClaims: ['sub', 'exp', 'nonce'],

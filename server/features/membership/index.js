@@ -1,3 +1,4 @@
+import { grantCommand } from './grant.js';
 import { routes } from './routes.js';
 
-export const membership = { routes };
+export const membership = { routes, commands: { grant: grantCommand } };

@@ -3,6 +3,7 @@ import { addYears } from 'date-fns/addYears';
 import { max } from 'date-fns/max';
 import { tz } from '@date-fns/tz';
 
+import { GRACE_MS } from '../../../rules/membership.js';
 import { sql } from '../../platform/database/index.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 
@@ -21,8 +22,20 @@ export function extendMembership(context, memberId, plan, providerRef) {
   });
 }
 
+function requireSimulatedBilling({ config }) {
+  if (config.billing === 'off') throw forbidden('Memberships are not sold in the app.', 'billing_off');
+}
+
+/** Acts out a renewal that did not come, by ending the period now or a whole grace ago. */
+export async function simulateLapse(context, viewer, { state }) {
+  requireSimulatedBilling(context);
+  const end = new Date(context.clock.now() - (state === 'expired' ? GRACE_MS : 0));
+  await context.db.rows(sql`update members set period_end = ${end} where id = ${viewer.id} and period_end > ${end}`);
+  context.live.accessChanged(viewer.id);
+}
+
 export function redeemReceipt(context, viewer, { plan, receipt }) {
-  if (context.config.billing === 'off') throw forbidden('Memberships are not sold in the app.', 'billing_off');
+  requireSimulatedBilling(context);
   if (!receipt.startsWith('sim_')) throw invalid({ receipt: 'This receipt was not accepted.' });
 
   return context.transaction(async (context) => {

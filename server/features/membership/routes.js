@@ -1,6 +1,6 @@
-import { purchaseBody } from '../../../rules/membership.js';
+import { purchaseBody, simulatedLapseBody } from '../../../rules/membership.js';
 import { accountSchema, readAccount } from '../profile/account.js';
-import { redeemReceipt } from './membership.js';
+import { redeemReceipt, simulateLapse } from './membership.js';
 
 export function routes(app, context) {
   app.post(
@@ -11,6 +11,22 @@ export function routes(app, context) {
     },
     async ({ viewer, body }) => {
       await redeemReceipt(context, viewer, body);
+      return readAccount(context, viewer.id);
+    },
+  );
+
+  app.post(
+    '/me/membership/simulated-lapse',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'With simulated billing, act out a failed renewal',
+        body: simulatedLapseBody,
+        response: { 200: accountSchema },
+      },
+    },
+    async ({ viewer, body }) => {
+      await simulateLapse(context, viewer, body);
       return readAccount(context, viewer.id);
     },
   );
