@@ -1,25 +1,40 @@
+import { SOCKET_CLOSE } from '../../../rules/chat.js';
+import { perServer } from '../../platform/live.js';
+
 // A reader this far behind is dropped; it catches up from the database when it reconnects.
 const MOST_BUFFERED_BYTES = 1024 * 1024;
+const AS_TEXT = { binary: false };
 
-export const CLOSE = { signedOut: 4401, gateClosed: 4403, catchUp: 4409 };
+/** Closes a socket for good: unlike one that its client closed, nothing that it had sent is handled any more. */
+export function dismiss(connection, code) {
+  connection.dismissed = true;
+  connection.socket.resume();
+  connection.socket.close(code);
+}
+
+/** A membership runs out with no event to say so, so each use of a socket looks at the time. */
+export function isStillAdmitted(connection, now) {
+  if (!connection.dismissed && now >= connection.openUntil) dismiss(connection, SOCKET_CLOSE.gateClosed);
+  return !connection.dismissed;
+}
+
+export function deliver(connection, frame, now) {
+  const { socket, held } = connection;
+  if (held) held.push(frame);
+  else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
+  else if (isStillAdmitted(connection, now)) socket.send(frame, AS_TEXT);
+}
 
 /** The sockets that this process holds, by member. */
-export function createConnections(clock) {
+export const connectionsOf = perServer(({ clock }) => {
   const byMember = new Map();
-
-  function deliver(connection, frame, now) {
-    const { socket } = connection;
-    if (connection.held) connection.held.push(frame);
-    else if (now >= connection.openUntil) socket.close(CLOSE.gateClosed);
-    else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-    else socket.send(frame);
-  }
-
   const of = (memberId) => byMember.get(memberId) ?? [];
+  const all = () => [...byMember.values()].flat();
+
   return {
     of,
-    all: () => [...byMember.values()].flat(),
-    deliver: (connection, frame) => deliver(connection, frame, clock.now()),
+    all,
+    memberIds: () => [...byMember.keys()],
 
     add(connection) {
       const { id } = connection.viewer;
@@ -33,12 +48,16 @@ export function createConnections(clock) {
 
     /** To `memberIds`, or else to everyone but `exceptIds`. */
     fanOut({ memberIds, exceptIds, frame }) {
-      const now = clock.now();
+      const now = clock.now().getTime();
       const except = exceptIds && new Set(exceptIds);
+      let bytes;
       for (const memberId of memberIds ?? byMember.keys()) {
         if (except?.has(memberId)) continue;
-        for (const connection of of(memberId)) deliver(connection, frame, now);
+        for (const connection of of(memberId)) deliver(connection, (bytes ??= Buffer.from(frame)), now);
       }
     },
+
+    /** For when events may have been lost: clients reconnect and read what they missed from the database. */
+    askToCatchUp: () => all().forEach((connection) => dismiss(connection, SOCKET_CLOSE.catchUp)),
   };
-}
+});

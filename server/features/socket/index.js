@@ -1,41 +1,43 @@
 import websocket from '@fastify/websocket';
 
-import { openUntil } from '../../../rules/gate.js';
-import { admit, tokenOf } from '../auth/admission.js';
-import { CLOSE, createConnections } from './connections.js';
+import { tokenOf } from '../auth/admission.js';
+import { connectionsOf } from './connections.js';
+import { createFrameReader } from './frames.js';
+import { readmit } from './gate.js';
+import { beat, HEARTBEAT_MS } from './heartbeat.js';
+
+const MOST_FRAME_BYTES = 128 * 1024;
+
+function plugins(app) {
+  // `ws` has already closed a socket that broke the protocol, with a code that says why.
+  const errorHandler = (error, socket) => socket.close();
+  return app.register(websocket, { errorHandler, options: { maxPayload: MOST_FRAME_BYTES } });
+}
 
 function routes(app, context) {
-  const connections = createConnections(context.clock);
-
-  /** Nothing is delivered while the gate is being asked. */
-  async function readmit(connection) {
-    const check = (connection.check = Symbol());
-    connection.held ??= [];
-    try {
-      const viewer = await admit(context, connection.token, 'member');
-      if (connection.check !== check) return;
-      const { held } = connection;
-      Object.assign(connection, { viewer, openUntil: openUntil(viewer), held: null });
-      for (const frame of held) connections.deliver(connection, frame);
-    } catch (error) {
-      connection.socket.close({ 401: CLOSE.signedOut, 403: CLOSE.gateClosed }[error.status] ?? CLOSE.catchUp);
-    }
-  }
+  const connections = connectionsOf(context);
+  const take = createFrameReader(context);
 
   context.bus.on('frame', connections.fanOut);
-  context.bus.on('access', ({ memberId }) => connections.of(memberId).forEach(readmit));
-  context.bus.on('gap', () => connections.all().forEach(({ socket }) => socket.close(CLOSE.catchUp)));
+  context.bus.on('gap', connections.askToCatchUp);
+  context.bus.on('access', ({ memberId }) => {
+    for (const connection of connections.of(memberId)) readmit(context, connection);
+  });
+
+  const heartbeat = setInterval(beat, HEARTBEAT_MS, context).unref();
+  app.addHook('onClose', async () => clearInterval(heartbeat));
 
   app.get('/socket', { websocket: true, schema: { summary: 'The live connection' } }, (socket, request) => {
-    const connection = {
-      socket,
-      token: tokenOf(request),
-      viewer: request.viewer,
-      openUntil: openUntil(request.viewer),
-    };
+    const connection = { socket, token: tokenOf(request), viewer: request.viewer, waiting: [] };
     connections.add(connection);
-    socket.on('message', () => connections.deliver(connection, JSON.stringify({ event: 'pong', data: {} })));
+    // A sign-out between the handshake's check and this line would have found no socket to close.
+    readmit(context, connection);
+    socket.on('pong', () => (connection.silent = false));
+    socket.on('message', (bytes) => {
+      connection.silent = false;
+      take(connection, bytes);
+    });
   });
 }
 
-export const socket = { routes, plugins: (app) => app.register(websocket, { options: { maxPayload: 128 * 1024 } }) };
+export const socket = { plugins, routes };
