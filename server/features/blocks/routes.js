@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { id, pageOf, pageQuery } from '../../../rules/fields.js';
+import { id, instant, pageOf, pageQuery } from '../../../rules/fields.js';
 import { block, listBlocks, unblock } from './blocks.js';
 
 const config = { access: 'account' };
 const params = z.object({ memberId: id });
-const blockedSchema = z.object({ id: z.string(), displayName: z.string(), username: z.string() });
+const blockedSchema = z.object({
+  id: z.string(),
+  displayName: z.string().nullable().describe('As it was at the block; null if you could not see the member then'),
+  username: z.string().nullable(),
+  createdAt: instant,
+});
 
 export function routes(app, context) {
   app.get(

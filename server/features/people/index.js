@@ -1,3 +1,4 @@
+import { routes } from './routes.js';
 import { noteHiding, userSubject } from './subject.js';
 
-export const people = { subjects: { user: userSubject }, on: { visibilityChanged: noteHiding } };
+export const people = { routes, subjects: { user: userSubject }, on: { visibilityChanged: noteHiding } };

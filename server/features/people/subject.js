@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { sql } from '../../platform/database/index.js';
+import { haveAgreed } from '../members/agreements.js';
 import { canSee, hidesFrom, joinViewer } from '../members/visibility.js';
 
 const REPORTABLE_DAYS = 30;
@@ -22,7 +23,8 @@ async function evidence({ db, clock }, reporter, memberId) {
     select member.display_name, member.username, member.bio, member.approved_photo_id
     from members member ${joinViewer(reporter.id)}
     where member.id = ${memberId} and member.joined_at is not null
-      and (not ${hidesFrom('member', 'viewer')} or (member.hidden_since ->> viewer.account_type)::timestamptz > ${since})
+      and (not ${hidesFrom('member', 'viewer')} or ${haveAgreed('member')}
+        or (member.hidden_since ->> viewer.account_type)::timestamptz > ${since})
       and not exists (
         select from blocks where created_at <= ${since}
           and (blocker_id, blocked_id) in ((member.id, viewer.id), (viewer.id, member.id)))`);

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { ACTIVITY_BANDS, NEARBY_BANDS } from '../../../rules/people.js';
+import { EXPERIENCES } from '../../../rules/profile.js';
+import { raw, sql } from '../../platform/database/index.js';
+import { readCursor, toPage } from '../../platform/paging.js';
+import { memberCard, memberSchema } from '../members/card.js';
+import { canSee, isTakingPart, notReported } from '../members/visibility.js';
+
+export const personSchema = memberSchema.extend({
+  bio: z.string(),
+  experience: z.enum(EXPERIENCES).nullable(),
+  activity: z.enum(Object.keys(ACTIVITY_BANDS)).nullable(),
+  memberSince: z.string().describe('Year and month, as YYYY-MM'),
+});
+
+export const listedPersonSchema = personSchema.extend({ distance: z.enum(Object.keys(NEARBY_BANDS)).nullable() });
+
+export const utcDay = (instant) => instant.toISOString().slice(0, 10);
+
+// Bands change for everyone at once, at midnight UTC. A rolling 24 hours would let a watcher time someone's last visit.
+const ACTIVITY_CASES = raw(
+  Object.entries(ACTIVITY_BANDS)
+    .map(([band, [, oldest]]) => `when days_ago <= ${oldest} then '${band}'`)
+    .join(' '),
+);
+
+/** What People and a profile show of the row `member`, as a JSON column. */
+export const personCard = (now) => sql`${memberCard('member', now)}::jsonb || jsonb_build_object(
+  'bio', member.bio, 'experience', member.experience,
+  'memberSince', to_char(member.joined_at at time zone 'UTC', 'YYYY-MM'),
+  'activity', (select case ${ACTIVITY_CASES} end from (values (${utcDay(now)}::date - member.active_on)) gap (days_ago)))`;
+
+/** Whether the row `member` belongs in `viewer`'s lists and searches. */
+export const isListed = (now) => sql`(
+  member.id <> viewer.id and ${isTakingPart('member', now)} and ${canSee('member')} and ${notReported('member.id')})`;
+
+/**
+ * Pages through a list made of parts, each read off its own index. A part is `read(afterKey, count)`, and gives
+ * `{key, person}` in the order of `key`. A cursor holds the part's number and a key, both already on the page.
+ */
+export async function pageThroughParts(parts, keySchema, { cursor, limit }) {
+  const [firstPart, afterKey] = readCursor(cursor, z.tuple([z.int().min(0), keySchema])) ?? [0, null];
+  const rows = [];
+  for (let part = firstPart; part < parts.length && rows.length <= limit; part++) {
+    const found = await parts[part](part === firstPart ? afterKey : null, limit + 1 - rows.length);
+    rows.push(...found.map((row) => ({ ...row, part })));
+  }
+  return toPeoplePage(rows, limit, ({ part, key }) => [part, key]);
+}
+
+export function toPeoplePage(rows, limit, keyOf) {
+  const { items, next } = toPage(rows, limit, keyOf);
+  return { items: items.map(({ person, distance = null }) => ({ ...person, distance })), next };
+}

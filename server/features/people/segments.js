@@ -1,0 +1,78 @@
+import { milliseconds } from 'date-fns/milliseconds';
+
+import { id } from '../../../rules/fields.js';
+import { cellsAround } from '../../../rules/geohash.js';
+import { ACTIVITY_BANDS, NEARBY_BANDS, NEW_MEMBER_DAYS } from '../../../rules/people.js';
+import { empty, raw, sql } from '../../platform/database/index.js';
+import { readCursor } from '../../platform/paging.js';
+import { joinViewer } from '../members/visibility.js';
+import { isListed, pageThroughParts, personCard, toPeoplePage, utcDay } from './listing.js';
+
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+const daysBefore = (now, days) => new Date(now - milliseconds({ days }));
+
+/**
+ * Lists bands in turn. A band is the members who `match` one of its `slots` (days or cells), and inside it the order
+ * is by id, which is random and so tells nothing finer than the band. It starts at the viewer's own id and wraps
+ * round, so that the same few are not at the top for everyone.
+ */
+function listBands({ db, clock }, viewer, bands, page) {
+  const now = clock.now();
+  const read =
+    ({ slots, match, distance = null }, from, to) =>
+    (afterId, count) =>
+      db.rows(sql`
+        select member.id as key, ${personCard(now)} as person, ${distance}::text as distance
+        from (
+          select found.id from unnest(${slots}) slot ${joinViewer(viewer.id)}, lateral (
+            select member.id from members member
+            where ${match} and member.id > ${afterId ?? from} and member.id <= ${to} and ${isListed(now)}
+            order by member.id limit ${count}) found
+          order by found.id limit ${count}) picked
+        join members member on member.id = picked.id order by member.id`);
+
+  const parts = bands.flatMap((band) => [read(band, viewer.id, LAST_ID), read(band, FIRST_ID, viewer.id)]);
+  return pageThroughParts(parts, id, page);
+}
+
+function listActive(context, viewer, page) {
+  const now = context.clock.now();
+  const bands = Object.values(ACTIVITY_BANDS).map(([newest, oldest]) => {
+    const days = Array.from({ length: oldest - newest + 1 }, (_, index) => utcDay(daysBefore(now, newest + index)));
+    return { slots: sql`${days}::date[]`, match: sql`member.active_on = slot` };
+  });
+  return listBands(context, viewer, bands, page);
+}
+
+/** It works both ways: only a member who can be found this way can look. */
+async function listNearby(context, viewer, page) {
+  const { approxGeohash } = await context.db.row(sql`select approx_geohash from members where id = ${viewer.id}`);
+  if (!approxGeohash) return { items: [], next: null };
+
+  const cellOf = (length) => raw(`left(member.approx_geohash, ${length})`);
+  let inner = { length: approxGeohash.length, cells: [] };
+  const bands = Object.entries(NEARBY_BANDS).map(([distance, { length, rings }]) => {
+    const cells = cellsAround(approxGeohash.slice(0, length), rings);
+    const slots = sql`${cells.filter((cell) => !inner.cells.includes(cell))}::text[]`;
+    const match = sql`member.show_in_nearby and ${cellOf(length)} = slot
+      and ${cellOf(inner.length)} <> all (${inner.cells}::text[])`;
+    inner = { length, cells };
+    return { slots, match, distance };
+  });
+  return listBands(context, viewer, bands, page);
+}
+
+async function listNew({ db, clock }, viewer, { cursor, limit }) {
+  const now = clock.now();
+  const after = readCursor(cursor);
+  const rows = await db.rows(sql`
+    select member.id, member.joined_at, ${personCard(now)} as person from members member ${joinViewer(viewer.id)}
+    where member.joined_at > ${daysBefore(now, NEW_MEMBER_DAYS)} and ${isListed(now)}
+      ${after ? sql`and (member.joined_at, member.id) < (${new Date(after[0])}, ${after[1]})` : empty}
+    order by member.joined_at desc, member.id desc limit ${limit + 1}`);
+  return toPeoplePage(rows, limit, (row) => [row.joinedAt, row.id]);
+}
+
+export const SEGMENTS = { active: listActive, new: listNew, nearby: listNearby };
