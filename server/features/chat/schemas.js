@@ -22,7 +22,7 @@ export const messageSchema = z.object({
   nudity: z.boolean(),
   gif: gifSchema.nullable(),
   planId: z.string().nullable(),
-  plan: sharedPlanSchema.nullable(),
+  plan: sharedPlanSchema,
   viewOnce: z.object({ kind: z.enum(['photo', 'video']), state: z.enum(['ready', 'opened', 'expired']) }).nullable(),
   replyTo: z
     .object({

@@ -5,7 +5,7 @@ import { resyncMembers } from '../chat/resync.js';
 import { canSee, hidesFrom, joinViewer } from '../members/visibility.js';
 import { notify, retract } from '../notifications/notify.js';
 import { hiddenFromThem, lockPair } from './pair.js';
-import { joinOther, tell } from './read.js';
+import { joinCounterpart, tell } from './read.js';
 import { isInInbox } from './relation.js';
 
 const retractNotice = (context, { id, kind, fromId }) =>
@@ -42,7 +42,7 @@ export async function agree(context, request, crossingId) {
 export async function withdrawBetween(context, condition) {
   const requests = await context.db.rows(sql`
     with waiting as (select id, state from requests where state in ('pending', 'declined') and ${condition})
-    update requests set state = 'withdrawn', settled_at = coalesce(settled_at, ${context.clock.now()})
+    update requests set state = 'withdrawn', settled_at = ${context.clock.now()}
     from waiting where requests.id = waiting.id
     returning requests.id, kind, from_id, to_id, waiting.state = 'pending' as in_inbox`);
 
@@ -63,8 +63,8 @@ function withRequest(context, viewer, requestId, side, work) {
     if (pair?.[side] !== viewer.id) throw notFound();
     await lockPair(context, pair.fromId, pair.toId);
     const request = await db.row(sql`
-      select request.*, ${isInInbox} as in_inbox, ${hidesFrom('viewer', 'other')} as hidden, other.account_type
-      from requests request ${joinViewer(viewer.id)} ${joinOther} where request.id = ${requestId} and ${canSee('other')}`);
+      select request.*, ${isInInbox} as in_inbox, ${hidesFrom('viewer', 'counterpart')} as hidden, counterpart.account_type
+      from requests request ${joinViewer(viewer.id)} ${joinCounterpart} where request.id = ${requestId} and ${canSee('counterpart')}`);
     return work(context, found(request));
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { raise } from '../../platform/context.js';
 import { empty, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { memberCard, memberSchema } from '../members/card.js';
@@ -24,9 +25,12 @@ export async function listFriends({ db, clock }, viewer, { cursor, limit }) {
   return toPage(friends, limit, (friend) => [friend.friendsSince, friend.id]);
 }
 
-export async function endFriendship({ db, live }, oneId, otherId) {
-  const memberIds = await db.column(sql`
-    delete from friendships where (member_id, friend_id) in ((${oneId}, ${otherId}), (${otherId}, ${oneId}))
-    returning member_id`);
-  live.send(memberIds, 'friends.update', {});
+export function endFriendship(context, oneId, otherId) {
+  return context.transaction(async (context) => {
+    const memberIds = await context.db.column(sql`
+      delete from friendships where (member_id, friend_id) in ((${oneId}, ${otherId}), (${otherId}, ${oneId}))
+      returning member_id`);
+    if (memberIds.length > 0) await raise(context, 'unfriended', { memberIds });
+    context.live.send(memberIds, 'friends.update', {});
+  });
 }

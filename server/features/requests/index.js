@@ -7,7 +7,7 @@ import { canSee } from '../members/visibility.js';
 import { withdrawBetween } from './answer.js';
 import { endFriendship } from './friends.js';
 import { lockPair } from './pair.js';
-import { joinOther } from './read.js';
+import { joinCounterpart } from './read.js';
 import { isWaiting } from './relation.js';
 import { routes } from './routes.js';
 
@@ -30,7 +30,7 @@ async function withhold(context, id, withheld) {
 }
 
 const visible = (id) => sql`exists (
-  select from requests request ${joinOther} where request.id = ${id} and ${isWaiting} and ${canSee('other')})`;
+  select from requests request ${joinCounterpart} where request.id = ${id} and ${isWaiting} and ${canSee('counterpart')})`;
 
 async function blocked(context, { blockerId, blockedId }) {
   await lockPair(context, blockerId, blockedId);
@@ -41,7 +41,7 @@ async function blocked(context, { blockerId, blockedId }) {
 async function deleted({ db, clock, live }, { memberId }) {
   const otherIds = await db.column(sql`
     with closed as (
-      update requests set state = 'withdrawn', settled_at = coalesce(settled_at, ${clock.now()})
+      update requests set state = 'withdrawn', settled_at = ${clock.now()}
       where (from_id = ${memberId} or to_id = ${memberId}) and state in ('pending', 'declined') returning from_id, to_id
     ), ended as (
       delete from friendships where member_id = ${memberId} or friend_id = ${memberId} returning member_id

@@ -25,18 +25,18 @@ export const requestSchema = z.object({
   repeatAt: z.iso.datetime(),
 });
 
-/** Brings in `other`, the side of `request` that is not `viewer`. */
-export const joinOther = sql`
-  join members other on other.id = case when request.from_id = viewer.id then request.to_id else request.from_id end`;
+/** Brings in `counterpart`, the side of `request` that is not `viewer`. */
+export const joinCounterpart = sql`
+  join members counterpart on counterpart.id = case when request.from_id = viewer.id then request.to_id else request.from_id end`;
 
 // Every answer and event is read through here, which is what keeps a decline from its sender.
 const selectRequests = (viewerId, now) => sql`
   select request.id, request.kind, request.from_id, request.to_id, request.first_message, request.conversation_id,
     request.created_at, case when request.from_id = viewer.id then 'out' else 'in' end as box,
     case when ${isInOutbox} then 'pending' else request.state end as state,
-    ${memberCard('other', now)} as member, other.bio, other.joined_at, ${mutualFriendCount('other')} as mutual_friends
-  from requests request ${joinViewer(viewerId)} ${joinOther}
-  where ${canSee('other')}`;
+    ${memberCard('counterpart', now)} as member, counterpart.bio, counterpart.joined_at, ${mutualFriendCount('counterpart')} as mutual_friends
+  from requests request ${joinViewer(viewerId)} ${joinCounterpart}
+  where ${canSee('counterpart')}`;
 
 const toRequest = ({ member, bio, joinedAt, mutualFriends, ...request }) => ({
   ...request,

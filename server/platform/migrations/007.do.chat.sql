@@ -46,7 +46,7 @@ create table requests (
   first_message text,
   withheld boolean not null default false,
   created_at timestamptz not null,
-  -- When it left the recipient's inbox.
+  -- When it was last answered or withdrawn.
   settled_at timestamptz,
   check (from_id <> to_id)
 );
