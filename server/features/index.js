@@ -24,9 +24,10 @@ export const features = [
   profile,
   membership,
   blocks,
+  // First to hear of a block, so that it takes the lock on the pair before anything else is locked.
+  requests,
   people,
   notifications,
-  requests,
   chat,
   gifs,
   feed,
