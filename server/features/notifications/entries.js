@@ -25,7 +25,10 @@ export const entrySchema = z.object({
 export const seesActor = (actorId) => sql`(${actorId} is null or exists (
   select from members notice_actor where notice_actor.id = ${actorId} and ${canSee('notice_actor')}))`;
 
-/** Whether `viewer` is shown a row of `notifications`. One whose subject no feature vouches for is not shown. */
+/**
+ * Whether `viewer` is shown a row of `notifications`. One whose subject no feature vouches for is not shown.
+ * The alias is read inside every feature's condition, so it must be one that none of them uses.
+ */
 function isShown({ features }, alias, now) {
   const row = raw(alias);
   const cases = features
@@ -44,8 +47,8 @@ const inThreadOfNotice = (alias) =>
 const newestOfEachThread = (context, now) => sql`
   from notifications notice join members viewer on viewer.id = notice.recipient_id
   where ${isShown(context, 'notice', now)} and (
-    select true from ${inThreadOfNotice('later')}
-      and (later.created_at, later.id) > (notice.created_at, notice.id) and ${isShown(context, 'later', now)}
+    select true from ${inThreadOfNotice('later_notice')}
+      and (later_notice.created_at, later_notice.id) > (notice.created_at, notice.id) and ${isShown(context, 'later_notice', now)}
     limit 1) is null`;
 
 /** The entries that `narrowing`, the rest of a query over `notice`, picks. */
@@ -55,8 +58,8 @@ export function readEntries(context, narrowing) {
     select notice.id, notice.recipient_id, notice.kind, notice.subject_type, notice.subject_id, notice.detail,
       notice.created_at, notice.read_at is null as unread,
       (select ${memberCard('actor', now)} from members actor where actor.id = notice.actor_id) as actor,
-      (select least(count(distinct other.actor_id), ${MANY_OTHERS}) from ${inThreadOfNotice('other')}
-        and other.actor_id <> notice.actor_id and ${isShown(context, 'other', now)}) as other_count
+      (select least(count(distinct sibling_notice.actor_id), ${MANY_OTHERS}) from ${inThreadOfNotice('sibling_notice')}
+        and sibling_notice.actor_id <> notice.actor_id and ${isShown(context, 'sibling_notice', now)}) as other_count
     ${newestOfEachThread(context, now)} and ${narrowing}`);
 }
 
