@@ -25,7 +25,6 @@ async function blocked(context, { blockerId, blockedId }) {
 
 /** Message text stays with those who could see it, and must not surface for anyone else once the member has gone. */
 async function deleted(context, { memberId }) {
-  await resyncAround(context, { memberId });
   await context.db.rows(sql`
     with barred as (
       select blocked_id as id from blocks where blocker_id = ${memberId}

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { ALLOWANCES } from '../../../rules/allowances.js';
+import { waitingAbout } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/server.js';
 
 test('the daily cap is lower in the first week, spares answers, and flags the account', async (t) => {
@@ -19,7 +20,7 @@ test('the daily cap is lower in the first week, spares answers, and flags the ac
   }
   assert.deepEqual(await askAll({ kind: 'friend' }), [[429, 'daily_cap']]);
   assert.equal((await eager.post('/requests', { kind: 'friend', toId: admirer.id })).state, 'accepted');
-  assert.match(JSON.stringify(await moderator.get('/moderation/reports')), new RegExp(eager.id));
+  assert.deepEqual((await waitingAbout(moderator, 'flags', eager)).allowances, ['requestsDailyWhenNew']);
 
   server.clock.advance({ days: 7 });
   assert.deepEqual(await askAll({ kind: 'chat', firstMessage: 'Hello' }), []);

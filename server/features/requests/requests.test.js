@@ -14,6 +14,7 @@ import {
   trySay,
 } from '../../testing/chat.js';
 import { startTestServer } from '../../testing/server.js';
+import { requests } from './index.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -97,9 +98,7 @@ for (const kind of ['friend', 'chat']) {
     const look = async () => ({
       pages: await Promise.all(paths.map((path) => ana.get(path))),
       repeat: (await ana.try.post('/requests', bodyOf(kind, ben))).body,
-      exported: await server.context.features
-        .find((feature) => feature.subjects?.request)
-        .exportData(server.context, ana.id),
+      exported: await requests.exportData(server.context, ana.id),
       frames: (await ana.socket.drain(), ana.socket.frames.filter((frame) => frame.event !== 'pong')),
     });
     const waiting = await look();
@@ -240,9 +239,9 @@ test('a block ends friendship, chat and requests, and unblocking restores none o
 test('a block that races an acceptance leaves nothing open', async () => {
   for (let round = 0; round < 5; round++) {
     const [ana, ben] = await strangers();
-    const requests = [await askToChat(ana, ben), await ana.post('/requests', bodyOf('friend', ben))];
+    const waiting = [await askToChat(ana, ben), await ana.post('/requests', bodyOf('friend', ben))];
     const answers = await Promise.all([
-      ...requests.map(({ id }) => ben.try.post(`/requests/${id}/accept`)),
+      ...waiting.map(({ id }) => ben.try.post(`/requests/${id}/accept`)),
       ana.try.put(`/blocks/${ben.id}`),
     ]);
     assert.ok(answers.every(({ status }) => status < 500));
