@@ -6,10 +6,11 @@ import { raw, sql } from '../../platform/database/index.js';
 /** Brings in the asking member as `viewer`, the alias that these conditions expect. */
 export const joinViewer = (viewerId) => sql`join members viewer on viewer.id = ${viewerId}`;
 
-export const blockBetween = (one, other) =>
-  raw(`(
-    exists (select from blocks where blocker_id = ${one}.id and blocked_id = ${other}.id)
-    or exists (select from blocks where blocker_id = ${other}.id and blocked_id = ${one}.id))`);
+// `offset 0` keeps this an index lookup. Without it the planner may hash every block there is, for a page of 20.
+const hasBlocked = (blocker, blocked) =>
+  `exists (select from blocks where blocker_id = ${blocker}.id and blocked_id = ${blocked}.id offset 0)`;
+
+export const blockBetween = (one, other) => raw(`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`);
 
 export const hidesFrom = (member, viewer) => raw(`(${viewer}.account_type = any (${member}.hidden_from))`);
 

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+
+import { startTestServer } from '../../testing/server.js';
+import { agreeTo, idsOf, walk } from '../people/testing.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+async function blockAndRead(blocker, { id }) {
+  await blocker.put(`/blocks/${id}`);
+  const { displayName, username } = (await blocker.get('/blocks')).items.find((item) => item.id === id);
+  return { displayName, username };
+}
+
+test('the list keeps the name as it was at the block', async () => {
+  const [blocker, robin] = [await server.join('Blocker'), await server.join('Robin')];
+  const named = { displayName: 'Robin', username: robin.username };
+  assert.deepEqual(await blockAndRead(blocker, robin), named);
+  await robin.patch('/me/profile', { displayName: 'Wren', username: 'wren' });
+  assert.deepEqual(await blockAndRead(blocker, robin), named);
+});
+
+test('blocking someone out of sight reads back exactly like blocking an unknown id', async () => {
+  const blocker = await server.join('Blocker', { accountType: 'couple' });
+  const [hider, earlier] = [await server.join('Hider', { hideFromCouples: true }), await server.join('Earlier')];
+  await earlier.put(`/blocks/${blocker.id}`);
+  const nameless = { displayName: null, username: null };
+  for (const target of [hider, earlier, { id: randomUUID() }]) {
+    assert.deepEqual(await blockAndRead(blocker, target), nameless);
+  }
+  assert.deepEqual(await blockAndRead(await server.join('Unpaid', { plan: null }), earlier), nameless);
+});
+
+test('a chat partner who has since hidden is still named', async () => {
+  const [blocker, robin] = [await server.join('Blocker', { accountType: 'couple' }), await server.join('Robin')];
+  await agreeTo('chat', blocker, robin);
+  await robin.patch('/me/profile', { hideFromCouples: true });
+  assert.equal((await blockAndRead(blocker, robin)).displayName, 'Robin');
+});
+
+test('a block holds until each side that made one lifts it', async () => {
+  const [one, other] = [await server.join('One'), await server.join('Other')];
+  const status = async () => (await one.try.get(`/members/${other.id}`)).status;
+  await Promise.all([one.put(`/blocks/${other.id}`), one.put(`/blocks/${other.id}`), other.put(`/blocks/${one.id}`)]);
+  await one.delete(`/blocks/${other.id}`);
+  assert.deepEqual([await status(), idsOf(await one.get('/blocks'))], [404, []]);
+  await other.delete(`/blocks/${one.id}`);
+  assert.equal(await status(), 200);
+  assert.equal((await one.try.put(`/blocks/${one.id}`)).status, 400);
+});
+
+test('the list pages newest first, also behind the paywall', async () => {
+  const unpaid = await server.join('Unpaid', { plan: null });
+  const ids = Array.from({ length: 5 }, () => randomUUID());
+  for (const id of ids) await unpaid.put(`/blocks/${id}`);
+  assert.deepEqual(idsOf(await walk(unpaid, '/blocks')), ids.reverse());
+});
