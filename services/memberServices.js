@@ -1,9 +1,11 @@
+import { keepAreaFresh } from './nearbyArea';
 import { SocketService } from './SocketService';
 import { watchNotifications } from './watchNotifications';
 
 /** What runs while the gate is open. Each starts when called and returns the function that stops it. */
 export const memberServices = [
   watchNotifications,
+  keepAreaFresh,
   // The socket comes last, so that the others hear it open.
   SocketService.start,
 ];

@@ -21,8 +21,8 @@ const DESTINATIONS = {
   comment: ({ detail }) => ['Post', { postId: detail.postId }],
   plan: ({ subjectId }) => ['Plan', { planId: subjectId }],
   place: ({ subjectId }) => ['Place', { placeId: subjectId }],
+  moderation: ({ detail }) => [detail.screen],
 };
-const ownProfile = () => ['MyProfile'];
 
 function nameActors({ actor, otherCount }) {
   const name = actor?.displayName;
@@ -30,10 +30,10 @@ function nameActors({ actor, otherCount }) {
   return t(otherCount < MANY_OTHERS ? 'people:andOthers' : 'people:andMany', { name, count: otherCount });
 }
 
-/** An entry's sentence and icon, and the screen that it opens. */
+/** An entry's sentence and icon, and the screen that it opens. A moderator's may open none. */
 export function describeNotification(entry) {
   const [, namespace, icon] = FAMILIES.find(([kinds]) => kinds.test(entry.kind));
-  const [screen, params] = (DESTINATIONS[entry.subjectType] ?? ownProfile)(entry);
+  const [screen, params] = DESTINATIONS[entry.subjectType](entry);
   const text = t(`${namespace}:notifications.${entry.kind}`, { replace: { ...entry.detail, name: nameActors(entry) } });
   return { text, icon, screen, params };
 }

@@ -5,6 +5,7 @@ import { startTestServer } from '../../server/testing/server.js';
 import { runLocally } from '../local.js';
 import { ROOT } from '../run.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
+import { seedPeople } from './people.js';
 
 const DATA_DIR = path.join(ROOT, '.data/demo');
 const SEEDED = path.join(DATA_DIR, 'seeded');
@@ -12,6 +13,7 @@ const SEEDED = path.join(DATA_DIR, 'seeded');
 const SEEDS = [
   seedMembers,
   // places, people, chat, plans, feed, moderation
+  seedPeople,
 ];
 
 /** Fills `server` with fictional members and what they did, all through the API. */

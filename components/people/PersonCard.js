@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radius, space } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { MemberName } from '../MemberName';
+import { Row, Stack } from '../Stack';
+import { Tag } from '../Tag';
+
+export function PersonCard({ person }) {
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { id, displayName, username, accountType, experience, bio, activity, distance } = person;
+  const handle = `@${username} · ${t(`accountTypes.${accountType}`)}`;
+  const status = [distance && t(`distance.${distance}`), activity && t(`activity.${activity}`)].filter(Boolean);
+
+  return (
+    <Card
+      role="link"
+      label={[displayName, handle, ...status].join(', ')}
+      onPress={() => navigation.navigate('Member', { memberId: id })}
+      style={styles.card}
+    >
+      <View style={[styles.ring, activity === 'today' && styles.activeToday]}>
+        <Avatar member={person} size={54} />
+      </View>
+      <Stack grow gap="xs">
+        <Stack gap="none">
+          <MemberName member={person} />
+          <AppText variant="caption" tone="faint" numberOfLines={1}>
+            {handle}
+          </AppText>
+        </Stack>
+        {bio !== '' && (
+          <AppText tone="muted" numberOfLines={2}>
+            {bio}
+          </AppText>
+        )}
+        {(status.length > 0 || experience) && (
+          <Row wrap style={styles.facts}>
+            {experience && <Tag kind="neutral" label={t(`experiences.${experience}`)} />}
+            {status.length > 0 && (
+              <AppText variant="caption" tone="accentText">
+                {status.join(' · ')}
+              </AppText>
+            )}
+          </Row>
+        )}
+      </Stack>
+      <Icon name="chevron-forward" size={18} tone="faint" />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md, paddingHorizontal: space.md },
+  ring: {
+    alignSelf: 'flex-start',
+    padding: 2,
+    borderWidth: 2.5,
+    borderRadius: radius.pill,
+    borderColor: colors.border,
+  },
+  activeToday: { borderColor: colors.accent },
+  facts: { rowGap: space.xs },
+}));
