@@ -11,6 +11,7 @@ export const ALLOWANCES = {
   requestsDailyWhenNew: { uses: 10, per: 24 * HOUR },
   framesPerSocket: { uses: 600, per: MINUTE / 4 },
   usernameChecks: { uses: 60, per: 10 * MINUTE },
+  newPlans: { uses: 30, per: 24 * HOUR },
   reports: { uses: 60, per: HOUR },
   exports: { uses: 5, per: HOUR },
   writes: { uses: 300, per: MINUTE },
