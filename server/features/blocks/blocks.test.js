@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { openChat } from '../../testing/chat.js';
 import { startTestServer } from '../../testing/server.js';
-import { agreeTo, idsOf, walk } from '../people/testing.js';
+import { idsOf, walk } from '../people/testing.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -35,7 +36,7 @@ test('blocking someone out of sight reads back exactly like blocking an unknown 
 
 test('a chat partner who has since hidden is still named', async () => {
   const [blocker, robin] = [await server.join('Blocker', { accountType: 'couple' }), await server.join('Robin')];
-  await agreeTo('chat', blocker, robin);
+  await openChat(blocker, robin);
   await robin.patch('/me/profile', { hideFromCouples: true });
   assert.equal((await blockAndRead(blocker, robin)).displayName, 'Robin');
 });

@@ -22,7 +22,7 @@ export function canSee(member, { viewer = 'viewer', agreed = sql`false` } = {}) 
   const [seen, seer] = [raw(member), raw(viewer)];
   return sql`(${seen}.id = ${seer}.id or (
     ${seen}.status in ('active', 'pending_photo') and ${seen}.joined_at is not null
-    and (not ${hidesFrom(member, viewer)} or ${agreed})
+    and (not (${hidesFrom(member, viewer)} or ${seen}.profile_withheld) or ${agreed})
     and not ${blockBetween(member, viewer)}))`;
 }
 

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { befriend, openChat } from '../../testing/chat.js';
+import { decide, waitingAbout } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/server.js';
-import { agreeTo, idsOf, walk } from './testing.js';
+import { idsOf, walk } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -56,9 +58,9 @@ test('mutual friends are counted and listed only as far as the viewer may see th
   const friends = [];
   for (let count = 0; count < 4; count++) {
     friends.push(await server.join('Friend'));
-    for (const member of [viewer, robin]) await agreeTo('friend', member, friends.at(-1));
+    for (const member of [viewer, robin]) await befriend(member, friends.at(-1));
   }
-  await agreeTo('friend', robin, await server.join('Not shared'));
+  await befriend(robin, await server.join('Not shared'));
   assert.equal((await viewer.get(`/members/${robin.id}`)).mutualFriendCount, 4);
 
   await friends.pop().patch('/me/profile', { hideFromCouples: true });
@@ -78,7 +80,7 @@ test('hiding or blocking is no escape from a report for 30 days, but who was nev
   const [prompt, late, chatPartner] = [await couple(), await couple(), await couple()];
   const [hider, blocker] = [await server.join('Hider'), await server.join('Blocker')];
   const neverSeen = await server.join('Never seen', { hideFromCouples: true });
-  await agreeTo('chat', chatPartner, hider);
+  await openChat(chatPartner, hider);
   await hider.patch('/me/profile', { hideFromCouples: true });
   for (const { id } of [prompt, late]) await blocker.put(`/blocks/${id}`);
   await neverSeen.patch('/me/profile', { hideFromOthers: true });
@@ -89,4 +91,18 @@ test('hiding or blocking is no escape from a report for 30 days, but who was nev
   server.clock.advance({ days: 2 });
   assert.deepEqual([await report(late, hider), await report(late, blocker)], [404, 404]);
   assert.equal(await report(chatPartner, hider), 200);
+});
+
+test('a profile reported as a minor’s is out of everyone’s sight until a moderator clears it', async () => {
+  const [reporter, robin, other] = [await server.join('One'), await server.join('Robin'), await server.join('Other')];
+  const moderator = await server.joinAsModerator();
+  const sight = async () => [
+    (await other.try.get(`/members/${robin.id}`)).status,
+    (await other.try.get(`/media/${robin.photoId}`)).status,
+    idsOf(await other.get(`/members?q=${robin.username}`)),
+  ];
+  await reporter.post('/reports', { targetType: 'user', targetId: robin.id, reason: 'minor' });
+  assert.deepEqual(await sight(), [404, 404, []]);
+  await decide(moderator, 'reports', await waitingAbout(moderator, 'reports', robin), 'reject');
+  assert.deepEqual(await sight(), [200, 200, [robin.id]]);
 });

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { raise } from '../../platform/context.js';
 import { sql } from '../../platform/database/index.js';
 import { haveAgreed } from '../members/agreements.js';
 import { canSee, hidesFrom, joinViewer } from '../members/visibility.js';
@@ -38,8 +39,14 @@ async function evidence({ db, clock }, reporter, memberId) {
   );
 }
 
+async function withhold(context, memberId, withheld) {
+  await context.db.rows(sql`update members set profile_withheld = ${withheld} where id = ${memberId}`);
+  await raise(context, 'visibilityChanged', { memberId });
+}
+
 export const userSubject = {
   visible: (id) => sql`exists (
     select from members subject_member where subject_member.id = ${id} and ${canSee('subject_member')})`,
   evidence,
+  withhold,
 };

@@ -11,12 +11,3 @@ export async function walk(member, path) {
   } while (cursors.at(-1));
   return { items, cursors };
 }
-
-export async function agreeTo(kind, from, to) {
-  const request = await from.post('/requests', {
-    kind,
-    toId: to.id,
-    ...(kind === 'chat' && { firstMessage: 'Hello' }),
-  });
-  await to.post(`/requests/${request.id}/accept`);
-}

@@ -10,6 +10,8 @@ alter table members
   add active_on date generated always as (
     case when show_activity then (greatest(last_active_at, joined_at) at time zone 'UTC')::date end
   ) stored,
+  -- Set while a report that may involve a minor waits. It hides the member as a hide rule would, from everyone.
+  add profile_withheld boolean not null default false,
   -- For each account type in hidden_from, when the member left its sight.
   add hidden_since jsonb not null default '{}';
 
