@@ -1,3 +1,20 @@
+import { deleteGroupsOf, dropHiddenAskers, partBlocked, withdrawMember } from './consequences.js';
+import { exportPlans } from './reading.js';
+import { sendDueNotices } from './reminders.js';
+import { evidence, forgetOldWordings, withhold } from './reporting.js';
+import { routes } from './routes.js';
 import { planIsVisible } from './visibility.js';
 
-export const plans = { subjects: { plan: { visible: planIsVisible } } };
+export const plans = {
+  routes,
+  sweeps: [sendDueNotices, forgetOldWordings],
+  subjects: { plan: { visible: planIsVisible, evidence, withhold } },
+  exportData: exportPlans,
+  on: {
+    blocked: partBlocked,
+    visibilityChanged: dropHiddenAskers,
+    suspended: withdrawMember,
+    deleted: withdrawMember,
+    purged: deleteGroupsOf,
+  },
+};

@@ -1,0 +1,148 @@
+import { milliseconds } from 'date-fns/milliseconds';
+import { z } from 'zod';
+
+import { LONGEST_PLAN_MS, PHOTO_RULES, PLAN_AUDIENCES } from '../../../rules/plans.js';
+import { join, raw, sql } from '../../platform/database/index.js';
+import { found } from '../../platform/errors.js';
+import { readCursor, toPage } from '../../platform/paging.js';
+import { memberCard, memberSchema } from '../members/card.js';
+import { joinViewer } from '../members/visibility.js';
+import { fromFriendsGoing, planCard, planCardSchema, planOutline } from './card.js';
+import {
+  canSeeHost,
+  canSeePlan,
+  fromHosts,
+  joinMine,
+  viewerHosts,
+  viewerIsConfirmed,
+  viewerTakesPart,
+} from './visibility.js';
+
+const forHosts = z.int().nullable();
+
+export const planSchema = planCardSchema.extend({
+  placeId: z.string(),
+  hostId: z.string().nullable(),
+  hosts: z.array(memberSchema),
+  description: z.string(),
+  audience: z.enum(PLAN_AUDIENCES),
+  bring: z.string(),
+  photoRule: z.enum(PHOTO_RULES),
+  cancelReason: z.string().nullable(),
+  hasMeetingPoint: z.boolean(),
+  meetingPoint: z.string().nullable(),
+  conversationId: z.string().nullable(),
+  barred: z.boolean(),
+  unlisted: z.boolean(),
+  waitlistPosition: z.int().nullable(),
+  blockedMemberGoing: z.boolean(),
+  allWell: z.boolean().nullable(),
+  headCount: forHosts,
+  requestCount: forHosts,
+  waitlistCount: forHosts,
+});
+
+export const planOutlineSchema = planCardSchema
+  .pick({ id: true, title: true, startsAt: true, endsAt: true, place: true, cancelled: true, myStatus: true })
+  .extend({ canLeave: z.boolean() });
+
+const countOf = (status) =>
+  sql`select count(*) from plan_members where plan_id = plan.id and status = '${raw(status)}'`;
+
+/** The only query that gives the meeting point to anyone but its host. */
+const planInFull = (now) => sql`(${planCard(now)} || jsonb_build_object(
+  'placeId', plan.place_id, 'hostId', (select id from members host where id = plan.host_id and ${canSeeHost}),
+  'hosts', (
+    select coalesce(json_agg(${memberCard('host', now)} order by host.id <> plan.host_id, hosting.turn), '[]')
+    ${fromHosts} and ${canSeeHost}),
+  'description', plan.description, 'audience', plan.audience, 'bring', plan.bring, 'photoRule', plan.photo_rule,
+  'cancelReason', plan.cancel_reason, 'hasMeetingPoint', plan.meeting_point <> '',
+  'meetingPoint', case
+    when ${viewerHosts} or (mine.status = 'going' and plan.cancelled_at is null and plan.ends_at > ${now})
+    then nullif(plan.meeting_point, '') end,
+  'conversationId', case when ${viewerIsConfirmed} then plan.id end,
+  'barred', mine.status in ('declined', 'removed') is true, 'unlisted', mine.unlisted is true,
+  'waitlistPosition', case when mine.status = 'waiting' then (${countOf('waiting')} and turn <= mine.turn) end,
+  'blockedMemberGoing', mine.warned_of_block is true, 'allWell', mine.all_well,
+  'headCount', case when ${viewerHosts} then (
+    select sum(case when account_type = 'couple' then 2 else 1 end)
+    from plan_members seat join members on members.id = seat.member_id
+    where seat.plan_id = plan.id and seat.status in ('going', 'host')) end,
+  'requestCount', case when ${viewerHosts} then (${countOf('requested')}) end,
+  'waitlistCount', case when ${viewerHosts} then (${countOf('waiting')}) end))`;
+
+const outlineWithExit = sql`(${planOutline} || jsonb_build_object(
+  'canLeave', not ${viewerHosts} or (${countOf('host')}) > 1))`;
+
+export async function readPlan({ db, clock }, viewer, planId) {
+  const row = await db.row(sql`
+    select ${planInFull(clock.now())} as plan from plans plan ${joinViewer(viewer.id)} ${joinMine}
+    where plan.id = ${planId} and ${canSeePlan}`);
+  return found(row).plan;
+}
+
+/** Plans still to come are soonest first, and past ones latest first. */
+async function listWhere({ db }, viewer, now, { when, cursor, limit }, column, conditions) {
+  const [order, beyond] = when === 'past' ? [raw('desc'), raw('<')] : [raw('asc'), raw('>')];
+  const after = readCursor(cursor);
+  const all = [
+    ...conditions,
+    when === 'past'
+      ? sql`plan.starts_at < ${now} and plan.ends_at <= ${now} and plan.cancelled_at is null`
+      : sql`plan.starts_at > ${new Date(now - LONGEST_PLAN_MS)} and plan.ends_at > ${now}`,
+    after && sql`(plan.starts_at, plan.id) ${beyond} (${new Date(after[0])}, ${after[1]})`,
+  ];
+  const plans = await db.column(sql`
+    select ${column} from plans plan ${joinViewer(viewer.id)} ${joinMine}
+    where ${join(all.filter(Boolean), ' and ')}
+    order by plan.starts_at ${order}, plan.id ${order} limit ${limit + 1}`);
+  return toPage(plans, limit, (plan) => [plan.startsAt, plan.id]);
+}
+
+/** Any part of the plan falls on this week's Saturday or Sunday, by the place's clocks. */
+const isThisWeekend = (now) => sql`plan.starts_at < ${new Date(+now + milliseconds({ days: 8 }))} and exists (
+  select from places, date_trunc('week', ${now}::timestamptz at time zone time_zone) monday
+  where places.id = plan.place_id
+    and plan.starts_at at time zone time_zone < monday + interval '7 days'
+    and plan.ends_at at time zone time_zone > monday + interval '5 days')`;
+
+export function listPlans(context, viewer, query) {
+  const now = context.clock.now();
+  return listWhere(context, viewer, now, query, planCard(now), [
+    sql`plan.cancelled_at is null and ${canSeePlan}`,
+    query.placeId && sql`plan.place_id = ${query.placeId}`,
+    query.weekend && isThisWeekend(now),
+    query.newcomerFriendly && sql`plan.newcomer_friendly`,
+    query.friendsGoing && sql`exists (select ${fromFriendsGoing})`,
+  ]);
+}
+
+const hasRow = (viewer) => sql`plan.id in (select plan_id from plan_members where member_id = ${viewer.id})`;
+
+/** In full, so that the app can keep them for reading offline. */
+export function listOwnPlans(context, viewer, query) {
+  const now = context.clock.now();
+  const isOwn =
+    query.when === 'past'
+      ? viewerIsConfirmed
+      : sql`(${viewerTakesPart} or (mine.invitation is not null and plan.cancelled_at is null))`;
+  return listWhere(context, viewer, now, query, planInFull(now), [hasRow(viewer), isOwn, canSeePlan]);
+}
+
+/** What a member is still expected at. It names nobody, so it is safe at every gate. */
+export const listCommitments = (context, viewer, query) =>
+  listWhere(context, viewer, context.clock.now(), query, outlineWithExit, [
+    hasRow(viewer),
+    sql`${viewerTakesPart} and not plan.withheld`,
+  ]);
+
+export const exportPlans = async ({ db }, memberId) => ({
+  plansHosted: await db.rows(sql`
+    select plan.id, title, places.name as place, starts_at, ends_at, plan.description, capacity, audience,
+      needs_approval, newcomer_friendly, bring, photo_rule, meeting_point, cancelled_at, cancel_reason, plan.created_at
+    from plans plan join places on places.id = place_id where host_id = ${memberId} order by starts_at`),
+  planAttendance: await db.rows(sql`
+    select plan_id, places.name as place, starts_at, seat.status, invitation, note, unlisted, all_well
+    from plan_members seat join plans plan on plan.id = plan_id join places on places.id = place_id
+    where member_id = ${memberId} order by starts_at`),
+});
