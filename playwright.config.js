@@ -2,6 +2,7 @@ import { chromiumOnPath } from './scripts/chromium.js';
 
 export default {
   testDir: 'e2e',
+  testMatch: '*.spec.js',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -3,16 +3,10 @@ import { createLanes } from './lanes.js';
 import { createOutbox } from './outbox.js';
 import { createTyping } from './typing.js';
 
-/** The starting state of the engine's three stores. The first two are worth keeping on the device. */
-export const INITIAL_STATE = {
-  outbox: { pending: [] },
-  history: { threads: {} },
-  passing: { typing: [], progress: {}, wishedReactions: {} },
-};
-
 /**
- * Everything that chat does, without React or a device. `stores` holds a zustand store for each part of
- * `INITIAL_STATE`, `socket` has `on` and `send`, and `uploads` has `keep`, `upload` and `discard`.
+ * Everything that chat does, without React or a device. `socket` has `on` and `send`, and `uploads` has `keep`,
+ * `upload` and `discard`. Its state is in three zustand `stores`: `outbox` (`{pending: []}`), `history`
+ * (`{threads: {}}`) and `passing` (`{typing: [], progress: {}, wishedReactions: {}}`).
  */
 export function createChatEngine({ socket, api, uploads, stores, memberId, newId, pageSize = 50 }) {
   const reactionLanes = createLanes();
