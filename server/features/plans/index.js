@@ -1,3 +1,4 @@
+import { sql } from '../../platform/database/index.js';
 import { deleteGroupsOf, dropHiddenAskers, partBlocked, withdrawMember } from './consequences.js';
 import { exportPlans } from './reading.js';
 import { sendDueNotices } from './reminders.js';
@@ -8,7 +9,7 @@ import { planIsVisible } from './visibility.js';
 export const plans = {
   routes,
   sweeps: [sendDueNotices, forgetOldWordings],
-  subjects: { plan: { visible: planIsVisible, evidence, withhold } },
+  subjects: { plan: { visible: planIsVisible, evidence, withhold }, own_plans: { visible: () => sql`true` } },
   exportData: exportPlans,
   on: {
     blocked: partBlocked,

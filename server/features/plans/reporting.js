@@ -1,10 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 
-import { hasEnded, isConfirmed } from '../../../rules/plans.js';
+import { hasEnded, isConfirmed, isOver } from '../../../rules/plans.js';
 import { sql } from '../../platform/database/index.js';
 import { forbidden, invalid } from '../../platform/errors.js';
 import { hidesFrom, joinViewer } from '../members/visibility.js';
 import { fileReport } from '../moderation/reports.js';
+import { tell } from './notices.js';
 import { changePlan, findPlan, membersWith, refreshPlansOf, TAKING_PART } from './roster.js';
 import { fromHosts, joinMine, viewerInAudience } from './visibility.js';
 
@@ -44,7 +45,10 @@ export async function withhold(context, planId, withheld) {
   if (!(await context.db.row(sql`select id from plans where id = ${planId}`))) return;
   await changePlan(context, planId, async (context, plan) => {
     await context.db.rows(sql`update plans set withheld = ${withheld} where id = ${planId}`);
-    refreshPlansOf(context, await membersWith(context, plan, TAKING_PART));
+    const memberIds = await membersWith(context, plan, TAKING_PART);
+    refreshPlansOf(context, memberIds);
+    if (withheld === plan.withheld || isOver(plan, context.clock.now())) return;
+    await tell(context, plan, withheld ? 'plan_withdrawn' : 'plan_restored', memberIds);
   });
 }
 
