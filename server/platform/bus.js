@@ -72,7 +72,9 @@ async function linkProcesses(databaseUrl, db, topics, log) {
       waiting = [];
       const payloads = pieces.map((piece, index) => `${self} ${pieces.length - 1 - index} ${piece}`);
       try {
-        await db.rows(sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`);
+        // JSON holds no line break, and an array parameter would have every quote in it escaped.
+        await db.rows(sql`
+          select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads.join('\n')}, chr(10)) payload`);
       } catch (error) {
         log.warn({ err: error }, 'could not reach the other processes');
         if (closed) break;

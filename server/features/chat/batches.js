@@ -3,6 +3,11 @@ import { storeMessages } from './store.js';
 
 const MOST_IN_BATCH = 200;
 
+function settle(batch, rows, createdAt) {
+  const stored = new Map(rows.map((row) => [row.id, Object.assign(row, { createdAt })]));
+  for (const { draft, resolve } of batch) resolve(stored.get(draft.id));
+}
+
 /**
  * Gives the function that stores a draft. Those that arrive during one commit share the next.
  * It resolves to the stored row, or to nothing if the draft has to be tried alone.
@@ -20,11 +25,8 @@ export const batcherOf = perServer((context) => {
         context.log.warn({ err: error }, 'a batch of messages failed');
         return [];
       });
-      const stored = new Map(rows.map((row) => [row.id, row]));
-      for (const { draft, resolve } of batch) {
-        const row = stored.get(draft.id);
-        resolve(row && Object.assign(row, { createdAt }));
-      }
+      // The next batch leaves first, so that the database works on it while this one is delivered.
+      setImmediate(settle, batch, rows, createdAt);
     }
     working = false;
   }

@@ -7,27 +7,27 @@ import { personalPart, sharedColumns, toMessage } from './view.js';
 
 // Events that not everyone gets, or gets alike. Each process works them out for the sockets that it holds.
 
-/** Everyone is in the Community group, so there only the connected members are asked about. */
-function joinAudience(context, conversationId) {
-  const memberIds =
-    conversationId === COMMUNITY
-      ? sql`select unnest(${`{${connectionsOf(context).memberIds()}}`}::uuid[])`
-      : sql`select member_id from participants where conversation_id = ${conversationId}`;
-  return sql`cross join (${memberIds}) listener (id) join members viewer on viewer.id = listener.id ${joinSeat}`;
+/**
+ * The `from` and `where` of everyone in `conversation`, as `viewer` with their `seat`.
+ * All members are in the Community group and none is its host, so there it is simply those who are connected.
+ */
+function fromAudience(context, conversationId) {
+  if (conversationId !== COMMUNITY) return sql`from members viewer ${joinSeat} where ${seesConversation}`;
+  const connected = `{${connectionsOf(context).memberIds()}}`;
+  return sql`from members viewer, (select false as host) seat where viewer.id = any (${connected}::uuid[])`;
 }
 
 const seesActor = (actorId) =>
   sql`exists (select from members actor where actor.id = ${actorId} and ${seesMember('actor')})`;
 
 /** One query, whatever the audience: viewers to whom the message looks the same share a row and a frame. */
-async function messageFrames(context, { event, conversationId, messageId, actorId }) {
+async function messageFrames(context, { event, conversationId, messageId, actorId, alikeForAll }) {
   const now = context.clock.now();
   const rows = await context.db.rows(sql`
     select ${sharedColumns(now)}, audience.personal::json, audience.member_ids
     from messages message ${joinOrigin} cross join lateral (
-      select (${personalPart(now)})::text as personal, string_agg(viewer.id::text, ',') as member_ids
-      from (select) once ${joinAudience(context, conversationId)}
-      where ${seesConversation} and ${seesMessage()} ${actorId ? sql`and ${seesActor(actorId)}` : empty}
+      select (${alikeForAll ? sql`null` : personalPart(now)})::text as personal, string_agg(viewer.id::text, ',') as member_ids
+      ${fromAudience(context, conversationId)} and ${seesMessage()} ${actorId ? sql`and ${seesActor(actorId)}` : empty}
       group by 1) audience
     where message.id = ${messageId}`);
   return rows.map((row) => ({ memberIds: row.memberIds.split(','), event, data: toMessage(row) }));
@@ -35,8 +35,9 @@ async function messageFrames(context, { event, conversationId, messageId, actorI
 
 async function typingFrames(context, { conversationId, actorId, displayName, typing }) {
   const memberIds = await context.db.column(sql`
-    select viewer.id from conversations conversation ${joinAudience(context, conversationId)}
-    where conversation.id = ${conversationId} and viewer.id <> ${actorId} and ${seesConversation} and ${seesActor(actorId)}`);
+    select audience.id from conversations conversation, lateral (
+      select viewer.id ${fromAudience(context, conversationId)} and viewer.id <> ${actorId} and ${seesActor(actorId)}) audience
+    where conversation.id = ${conversationId}`);
   const data = { conversationId: publicId(conversationId), memberId: actorId, displayName, typing };
   return [{ memberIds, event: 'typing', data }];
 }

@@ -82,7 +82,7 @@ export async function sendMessage(context, viewer, frame, reply) {
     const message = toMessage(Object.assign(stored, draft, { version: stored.seq }));
     context.live.send([viewer.id, stored.peerId], 'message.new', message);
   } else {
-    announce(context, { event: 'message.new', conversationId, messageId: draft.id });
+    announce(context, { event: 'message.new', conversationId, messageId: draft.id, alikeForAll: true });
   }
   await delivered(context, conversationId);
 }

@@ -8,6 +8,7 @@ import { joinSeat, seesConversation } from './sight.js';
  * Checks, numbers and stores messages in one statement, and returns a row for each that went in.
  * It leaves out what is refused, what is a repeat, and what is for a conversation that someone else has locked:
  * as it never waits for one, it cannot deadlock with another batch or hold up the other conversations in this one.
+ * `is true` keeps the planner from finding the sender through an index of all active members.
  */
 export function storeMessages({ db }, drafts, now) {
   return db.rows(sql`
@@ -23,7 +24,7 @@ export function storeMessages({ db }, drafts, now) {
         select conversation.version, seat.peer_id, ${memberCard('viewer', now)} as sender
         from conversations conversation join members viewer on viewer.id = draft."senderId" ${joinSeat}
         where conversation.id = draft."conversationId" and (conversation.open or draft."requestId" is not null)
-          and ${isTakingPart('viewer', now)} and ${seesConversation}
+          and ${isTakingPart('viewer', now)} is true and ${seesConversation}
         for no key update of conversation skip locked) checked
     ), stored as (
       insert into messages (
