@@ -16,6 +16,11 @@ export async function renameGroup({ db, live }, id, title) {
   live.send(memberIds, 'conversation.update', { conversationId: id });
 }
 
+const anyoneHides = ({ db }, id) =>
+  db.row(sql`
+    select from participants join members on members.id = member_id
+    where conversation_id = ${id} and (hidden_from <> '{}' or profile_withheld) limit 1`);
+
 /** Makes `members`, as `[{memberId, host}]`, the whole group. A newcomer can read its history, none of it unread. */
 export async function setGroupMembers(context, id, members) {
   const { db, clock, live } = context;
@@ -38,7 +43,8 @@ export async function setGroupMembers(context, id, members) {
   live.send(changedIds, 'conversation.update', { conversationId: id });
 
   // Hide rules give way between hosts and attendees, so a change of seat can hide or reveal messages.
-  if (changedIds.length > 0 && version > 0) await resyncConversations(context, [id]);
+  if (changedIds.length > 0 && version > 0 && (await anyoneHides(context, id)))
+    await resyncConversations(context, [id]);
 }
 
 /** Removes the conversation with all that was said in it. */

@@ -30,16 +30,16 @@ async function deleted(context, { memberId }) {
       select blocked_id as id from blocks where blocker_id = ${memberId}
       union select blocker_id from blocks where blocked_id = ${memberId}
     ), author as (
-      select hidden_from, status = 'suspended' as suspended from members where id = ${memberId}
+      select hidden_from, status = 'suspended' or profile_withheld as unseen from members where id = ${memberId}
     ), sealed as (
       update messages set hidden_from = author.hidden_from || array(select id::text from barred)
       from author, conversations conversation
-      where sender_id = ${memberId} and not author.suspended and conversation.id = conversation_id and kind <> 'direct'
+      where sender_id = ${memberId} and not author.unseen and conversation.id = conversation_id and kind <> 'direct'
     ), unseated as (
       update participants set left_at = ${context.clock.now()}
       from author, members peer, conversations conversation
       where peer_id = ${memberId} and peer.id = member_id and conversation.id = conversation_id and (
-        author.suspended or peer.id in (select id from barred)
+        author.unseen or peer.id in (select id from barred)
         or (not conversation.open and peer.account_type = any (author.hidden_from)))
     )
     update conversations set open = false

@@ -38,16 +38,23 @@ async function blocked(context, { blockerId, blockedId }) {
   await withdrawBetween(context, sql`(from_id, to_id) in ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`);
 }
 
-async function deleted({ db, clock, live }, { memberId }) {
+/** Their requests may have left or returned to other members' boxes. */
+async function visibilityChanged({ db, live }, { memberId }) {
   const otherIds = await db.column(sql`
-    with closed as (
-      update requests set state = 'withdrawn', settled_at = ${clock.now()}
-      where (from_id = ${memberId} or to_id = ${memberId}) and state in ('pending', 'declined') returning from_id, to_id
-    ), ended as (
-      delete from friendships where member_id = ${memberId} or friend_id = ${memberId} returning member_id
-    )
-    select from_id from closed union select to_id from closed union select member_id from ended`);
+    select to_id from requests where from_id = ${memberId} and state = 'pending'
+    union select from_id from requests where to_id = ${memberId} and state in ('pending', 'declined')`);
   live.send(otherIds, 'chat.resync', {});
+}
+
+async function deleted(context, { memberId }) {
+  const { db, clock, live } = context;
+  await visibilityChanged(context, { memberId });
+  await db.rows(sql`
+    update requests set state = 'withdrawn', settled_at = ${clock.now()}
+    where (from_id = ${memberId} or to_id = ${memberId}) and state in ('pending', 'declined')`);
+  const friendIds = await db.column(sql`
+    delete from friendships where member_id = ${memberId} or friend_id = ${memberId} returning member_id`);
+  live.send([...new Set(friendIds)], 'friends.update', {});
 }
 
 /** A declined request stays, since to its sender it is still waiting. One that was withdrawn takes its text along. */
@@ -73,5 +80,5 @@ export const requests = {
   subjects: { request: { visible, evidence, withhold } },
   sweeps: [forgetSettled],
   exportData,
-  on: { blocked, deleted },
+  on: { blocked, visibilityChanged, deleted },
 };

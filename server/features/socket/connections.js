@@ -3,6 +3,7 @@ import { perServer } from '../../platform/live.js';
 
 // A reader this far behind is dropped; it catches up from the database when it reconnects.
 const MOST_BUFFERED_BYTES = 1024 * 1024;
+export const MOST_SOCKETS_EACH = 20;
 const AS_TEXT = { binary: false };
 
 /** Closes a socket for good: unlike one that its client closed, nothing that it had sent is handled any more. */
@@ -39,6 +40,10 @@ export const connectionsOf = perServer(({ clock }) => {
     add(connection) {
       const { id } = connection.viewer;
       byMember.set(id, [...of(id), connection]);
+      // The oldest gives way, as it is the likeliest to be dead.
+      of(id)
+        .at(-1 - MOST_SOCKETS_EACH)
+        ?.socket.terminate();
       connection.socket.once('close', () => {
         const others = of(id).filter((other) => other !== connection);
         if (others.length > 0) byMember.set(id, others);

@@ -9,7 +9,7 @@ import { SOCKET_CLOSE } from '../../../rules/chat.js';
 import { chattingPair, joinConnected, received, say, trySay } from '../../testing/chat.js';
 import { sanction } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/server.js';
-import { connectionsOf } from './connections.js';
+import { connectionsOf, MOST_SOCKETS_EACH } from './connections.js';
 import { beat } from './heartbeat.js';
 
 let server;
@@ -148,6 +148,14 @@ test('a flood is refused, and then cut off', async (t) => {
   flood();
   assert.equal(await ana.socket.closed, SOCKET_CLOSE.flooding);
   await say(ben.socket, id, 'Unharmed');
+});
+
+test('one socket too many drops that member’s oldest', async () => {
+  const member = await joinConnected(server, 'Collector');
+  const later = [];
+  while (later.length < MOST_SOCKETS_EACH) later.push(await member.connect());
+  assert.equal(await member.socket.closed, 1006);
+  await say(later[0], 'community', 'Still here');
 });
 
 test('a reader that falls far behind is dropped', async () => {
