@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -15,9 +15,16 @@ function addressable(state) {
   return routes.length > 0 ? { routes, index: routes.length - 1 } : { routes: [{ name: 'Home' }] };
 }
 
+function stateOfLink(path, config) {
+  const state = getStateFromPath(path.replace(/^\/?app(\/|$)/, '/'), config);
+  // The navigator would put this path, which has lost its base, in the address bar, where a reload would fail.
+  if (state) delete findFocusedRoute(state).path;
+  return state;
+}
+
 export const linking = {
   prefixes: [Linking.createURL('/')],
   config: { screens: { Home: { screens: pathsOf(TABS) }, ...pathsOf(withPaths) } },
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?app(\/|$)/, '/'), config),
+  getStateFromPath: stateOfLink,
   getPathFromState: (state, config) => BASE + getPathFromState(addressable(state), config),
 };
