@@ -9,8 +9,10 @@ import { storeAccount } from './SessionService';
 const readAccount = () => queryClient.getQueryData(['me']);
 
 async function shareAreaIfMoved() {
-  const { id, profile } = readAccount();
-  const position = profile.showInNearby && (await readPosition());
+  // The copy on the device may be from before Nearby was switched on or off elsewhere.
+  await queryClient.refetchQueries({ queryKey: ['me'], type: 'active' }, { cancelRefetch: false });
+  const { id, profile } = readAccount() ?? {};
+  const position = profile?.showInNearby && (await readPosition());
   const approxGeohash = position && geohashOf(position);
   // A fix can take seconds, in which someone else may have signed in.
   const stillSignedIn = readAccount()?.id === id;

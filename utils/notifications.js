@@ -20,6 +20,7 @@ const DESTINATIONS = {
   post: ({ subjectId }) => ['Post', { postId: subjectId }],
   comment: ({ detail }) => ['Post', { postId: detail.postId }],
   plan: ({ subjectId }) => ['Plan', { planId: subjectId }],
+  own_plans: () => ['Home', { screen: 'Plans' }],
   place: ({ subjectId }) => ['Place', { placeId: subjectId }],
   moderation: ({ detail }) => [detail.screen],
 };
