@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormChoiceChips } from '../../components/Chips';
+import { PinnedBar } from '../../components/PinnedBar';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { FormTextField } from '../../components/TextField';
+import { useProfileEditor } from '../../hooks/people/useProfileEditor';
+import { BIO_MAX, EXPERIENCES } from '../../rules/profile';
+
+export function ProfileEditorScreen() {
+  const { t } = useTranslation('people');
+  const { form, profile } = useProfileEditor();
+  const experiences = [
+    ...EXPERIENCES.map((value) => ({ value, label: t(`experiences.${value}`) })),
+    { value: null, label: t('editor.noExperience') },
+  ];
+
+  return (
+    <Screen title={t('own.edit')}>
+      <ScrollBody>
+        <Card>
+          <AppText centred variant="caption" tone="faint">
+            {t('editor.photoReview')}
+          </AppText>
+        </Card>
+        <Card gap="lg">
+          <FormTextField form={form} name="displayName" label={t('editor.displayName')} autoCapitalize="words" />
+          <FormTextField
+            form={form}
+            name="username"
+            label={t('editor.username')}
+            hint={t('editor.usernameHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <FormTextField form={form} name="bio" label={t('editor.bio')} multiline limit={BIO_MAX} />
+          <FormChoiceChips form={form} name="experience" label={t('editor.experience')} options={experiences} />
+          <AppText variant="caption" tone="faint">
+            {t('editor.fixed', { type: t(`accountTypes.${profile.accountType}`) })}
+          </AppText>
+        </Card>
+      </ScrollBody>
+      <PinnedBar>
+        <Button label={t('save')} busy={form.saving} onPress={form.submit} />
+      </PinnedBar>
+    </Screen>
+  );
+}
