@@ -13,7 +13,8 @@ import { personalPart, sharedColumns, toMessage } from './view.js';
  */
 function fromAudience(context, conversationId) {
   if (conversationId !== COMMUNITY) return sql`from members viewer ${joinSeat} where ${seesConversation}`;
-  const connected = `{${connectionsOf(context).memberIds()}}`;
+  // In a subquery, so that PostgreSQL does not plan again for each length of the list.
+  const connected = sql`(select ${`{${connectionsOf(context).memberIds()}}`}::uuid[])`;
   return sql`from members viewer, (select false as host) seat where viewer.id = any (${connected}::uuid[])`;
 }
 
