@@ -18,7 +18,11 @@ export function MutualFriendsSheet({ memberId, onClose }) {
 
   return (
     <Sheet tall title={t('profile.mutualTitle')} onClose={onClose}>
-      <PagedList query={friends} renderItem={({ item }) => <MemberRow member={item} onPress={() => open(item)} />} />
+      <PagedList
+        query={friends}
+        contentContainerStyle={null}
+        renderItem={({ item }) => <MemberRow member={item} onPress={() => open(item)} />}
+      />
     </Sheet>
   );
 }

@@ -9,8 +9,7 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { MemberName } from '../MemberName';
-import { Row, Stack } from '../Stack';
-import { Tag } from '../Tag';
+import { Stack } from '../Stack';
 
 export function PersonCard({ person }) {
   const { t } = useTranslation('people');
@@ -18,12 +17,16 @@ export function PersonCard({ person }) {
   const styles = useStyles();
   const { id, displayName, username, accountType, experience, bio, activity, distance } = person;
   const handle = `@${username} · ${t(`accountTypes.${accountType}`)}`;
-  const status = [distance && t(`distance.${distance}`), activity && t(`activity.${activity}`)].filter(Boolean);
+  const facts = [
+    distance && t(`distance.${distance}`),
+    activity && t(`activity.${activity}`),
+    experience && t(`experiences.${experience}`),
+  ].filter(Boolean);
 
   return (
     <Card
       role="link"
-      label={[displayName, handle, ...status].join(', ')}
+      label={[displayName, handle, ...facts].join(', ')}
       onPress={() => navigation.navigate('Member', { memberId: id })}
       style={styles.card}
     >
@@ -42,15 +45,10 @@ export function PersonCard({ person }) {
             {bio}
           </AppText>
         )}
-        {(status.length > 0 || experience) && (
-          <Row wrap style={styles.facts}>
-            {experience && <Tag kind="neutral" label={t(`experiences.${experience}`)} />}
-            {status.length > 0 && (
-              <AppText variant="caption" tone="accentText">
-                {status.join(' · ')}
-              </AppText>
-            )}
-          </Row>
+        {facts.length > 0 && (
+          <AppText variant="caption" tone="accentText">
+            {facts.join(' · ')}
+          </AppText>
         )}
       </Stack>
       <Icon name="chevron-forward" size={18} tone="faint" />
@@ -59,7 +57,7 @@ export function PersonCard({ person }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md, paddingHorizontal: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   ring: {
     alignSelf: 'flex-start',
     padding: 2,
@@ -68,5 +66,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   activeToday: { borderColor: colors.accent },
-  facts: { rowGap: space.xs },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -11,6 +12,7 @@ import { MemberSafetyMenu } from '../../components/people/MemberSafetyMenu';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { space } from '../../constants/theme';
 import { useMember } from '../../hooks/people/useMember';
 import { useAccount } from '../../hooks/useAccount';
 import { MyProfileScreen } from './MyProfileScreen';
@@ -37,7 +39,7 @@ function OtherMember({ memberId }) {
       {member.reported && (
         <Banner kind="warning" icon="flag-outline" title={t('profile.reported')} body={t('profile.reportedBody')} />
       )}
-      <Card>
+      <Card style={styles.contact}>
         <ContactButtons member={member} relation={member.relation} />
       </Card>
       <MemberAbout member={member} />
@@ -58,3 +60,5 @@ export function MemberScreen({ route }) {
   const { memberId } = route.params;
   return memberId === useAccount().id ? <MyProfileScreen /> : <OtherMember key={memberId} memberId={memberId} />;
 }
+
+const styles = StyleSheet.create({ contact: { padding: space.sm } });

@@ -26,7 +26,14 @@ export function PeopleScreen() {
 
   const header = (
     <>
-      <SearchField label={t('search')} value={typed} onChangeText={setTyped} busy={searching} maxLength={SEARCH_MAX} />
+      <SearchField
+        label={t('search')}
+        placeholder={t('searchHint')}
+        value={typed}
+        onChangeText={setTyped}
+        busy={searching}
+        maxLength={SEARCH_MAX}
+      />
       {listing !== 'search' && <Segments options={segments} value={segment} onChange={setSegment} />}
     </>
   );
