@@ -2,7 +2,13 @@ import { addHours } from 'date-fns/addHours';
 
 import { readAll } from './moderation.js';
 
-export const BERLIN_LAKE = { name: 'Lindensee Lawn', type: 'beach', description: 'A quiet lawn by a lake.', lat: 52.49, lng: 13.23 };
+export const BERLIN_LAKE = {
+  name: 'Lindensee Lawn',
+  type: 'beach',
+  description: 'A quiet lawn by a lake.',
+  lat: 52.49,
+  lng: 13.23,
+};
 
 /** A published place in Berlin's time zone, and ways to make plans there. */
 export async function preparePlans(server) {

@@ -85,7 +85,8 @@ test('someone declined may come only if invited, and someone removed never', asy
     await befriend(lead, guest);
     await guest.delete(`${plan.path}/attendance`);
     assert.equal((await guest.get(plan.path)).barred, true);
-    for (const way of ['attendance', 'waitlist']) assert.equal((await guest.try.put(`${plan.path}/${way}`)).status, 403);
+    for (const way of ['attendance', 'waitlist'])
+      assert.equal((await guest.try.put(`${plan.path}/${way}`)).status, 403);
   }
   assert.deepEqual(refusal(await lead.try.put(`${plan.path}/invitations/${removed.id}`)), [409, 'removed']);
   await lead.put(`${plan.path}/invitations/${declined.id}`);
@@ -135,7 +136,8 @@ function modelPlan({ capacity, needsApproval }) {
     wait: ask,
     leave: drop,
     approve,
-    remove: (name) => [...namesWith('going'), ...namesWith('waiting')].includes(name) && removed.add(name) && drop(name),
+    remove: (name) =>
+      [...namesWith('going'), ...namesWith('waiting')].includes(name) && removed.add(name) && drop(name),
     resize: (_, size) => (size === null || size >= namesWith('going').length) && (capacity = size),
     toggleApproval: (_, _size, on) => (needsApproval = on) || namesWith('requested').forEach(approve),
   };
@@ -162,19 +164,27 @@ test('random joins, leaves, approvals and edits never break capacity or waitlist
   };
   const size = fc.constantFrom(1, 1, 2, 2, 3, null);
   const stepName = fc.constantFrom(...Object.keys(calls), 'wait', 'wait', 'wait', 'approve', 'leave');
-  const steps = fc.array(fc.tuple(stepName, fc.constantFrom(...guests.keys()), size, fc.boolean()), { minLength: 15, maxLength: 30 });
-
-  const holds = fc.asyncProperty(fc.record({ capacity: size, needsApproval: fc.boolean() }), steps, async (fields, sequence) => {
-    const plan = await hostPlan(host, fields);
-    const model = modelPlan(fields);
-    for (const [step, index, ...details] of sequence) {
-      assert.ok((await calls[step](plan.path, guests[index], ...details)).status < 500);
-      model.take(step, guests[index].displayName, ...details);
-      for (const status of ['going', 'waiting']) assert.deepEqual(await guestNames(host, plan, status), model.namesWith(status));
-    }
-    const { attendeeCount, capacity } = await host.get(plan.path);
-    assert.deepEqual([attendeeCount, capacity], [model.namesWith('going').length, model.capacity()]);
-    assert.deepEqual(await guestNames(host, plan, 'requested'), model.namesWith('requested'));
+  const steps = fc.array(fc.tuple(stepName, fc.constantFrom(...guests.keys()), size, fc.boolean()), {
+    minLength: 15,
+    maxLength: 30,
   });
+
+  const holds = fc.asyncProperty(
+    fc.record({ capacity: size, needsApproval: fc.boolean() }),
+    steps,
+    async (fields, sequence) => {
+      const plan = await hostPlan(host, fields);
+      const model = modelPlan(fields);
+      for (const [step, index, ...details] of sequence) {
+        assert.ok((await calls[step](plan.path, guests[index], ...details)).status < 500);
+        model.take(step, guests[index].displayName, ...details);
+        for (const status of ['going', 'waiting'])
+          assert.deepEqual(await guestNames(host, plan, status), model.namesWith(status));
+      }
+      const { attendeeCount, capacity } = await host.get(plan.path);
+      assert.deepEqual([attendeeCount, capacity], [model.namesWith('going').length, model.capacity()]);
+      assert.deepEqual(await guestNames(host, plan, 'requested'), model.namesWith('requested'));
+    },
+  );
   await fc.assert(holds, { seed: 2027, numRuns: 25 });
 });

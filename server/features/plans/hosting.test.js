@@ -7,7 +7,15 @@ import { startServer } from '../../app.js';
 import { readConfig } from '../../config.js';
 import { befriend } from '../../testing/chat.js';
 import { readAll } from '../../testing/moderation.js';
-import { BERLIN_LAKE, guestNames, makeCohost, noticesOf, preparePlans, refusal, statusOf } from '../../testing/plans.js';
+import {
+  BERLIN_LAKE,
+  guestNames,
+  makeCohost,
+  noticesOf,
+  preparePlans,
+  refusal,
+  statusOf,
+} from '../../testing/plans.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -29,7 +37,13 @@ test('a reading of the place’s clocks is one instant, even where they skip or 
 
 test('the form turns the place’s times into the body, and refuses a time that the clocks skip', async (t) => {
   const plan = await hostPlan(host);
-  const typed = (date, time) => ({ ...plan, meetingPoint: '', capacity: ' 4 ', startsAt: { date, time }, endsAt: { date, time: '18:00' } });
+  const typed = (date, time) => ({
+    ...plan,
+    meetingPoint: '',
+    capacity: ' 4 ',
+    startsAt: { date, time },
+    endsAt: { date, time: '18:00' },
+  });
   t.mock.timers.enable({ apis: ['Date'], now: server.clock.now() });
   const body = planForm().parse(typed('2027-07-10', '14:00'));
   const [skipped] = planForm().safeParse(typed('2027-03-28', '02:30')).error.issues;
@@ -53,7 +67,12 @@ test('a plan needs a published place and sensible times, and a retry makes no se
   ]) {
     assert.deepEqual(Object.keys((await host.try.post('/plans', draft(fields))).body.fields), [field]);
   }
-  const suggested = await ana.post('/places', { name: 'A cove', type: 'beach', description: 'Past the pines.', countryCode: 'DE' });
+  const suggested = await ana.post('/places', {
+    name: 'A cove',
+    type: 'beach',
+    description: 'Past the pines.',
+    countryCode: 'DE',
+  });
   assert.equal((await ana.try.post('/plans', draft({ placeId: suggested.id }))).status, 404);
 
   const [one, other] = await Promise.all([1, 2].map(() => host.post('/plans', draft({ clientId: 'same' }))));
@@ -62,7 +81,9 @@ test('a plan needs a published place and sensible times, and a retry makes no se
 });
 
 test('a repeat keeps the local hour across a clock change, and takes no guests along', async () => {
-  const plan = await hostPlan(host, { startsAt: '2027-03-27T13:00:00Z', endsAt: '2027-03-28T08:00:00Z', capacity: 3 }, [ana]);
+  const plan = await hostPlan(host, { startsAt: '2027-03-27T13:00:00Z', endsAt: '2027-03-28T08:00:00Z', capacity: 3 }, [
+    ana,
+  ]);
   const repeat = () => host.post(`${plan.path}/repeat`, { clientId: 'again', dates: ['2027-04-03'] });
   const [copy] = (await repeat()).items;
   assert.deepEqual(
@@ -147,12 +168,17 @@ test('the list filters by the place’s weekend, newcomers and friends, and page
   const [viewer, friend] = await joinAll('Vera', 'Fritz');
   await befriend(viewer, friend);
   const at = (title, startsAt, fields, guests) =>
-    hostPlan(host, { placeId, title, startsAt, endsAt: new Date(Date.parse(startsAt) + 1200_000).toISOString(), ...fields }, guests);
+    hostPlan(
+      host,
+      { placeId, title, startsAt, endsAt: new Date(Date.parse(startsAt) + 1200_000).toISOString(), ...fields },
+      guests,
+    );
   await at('Monday', '2027-03-21T23:10:00Z', {}, [friend]);
   await at('Saturday', '2027-03-19T23:10:00Z');
   await at('Friday', '2027-03-19T22:10:00Z', { newcomerFriendly: true });
 
-  const titles = async (filter) => (await readAll(viewer, `/plans?placeId=${placeId}&${filter}`, 1)).map(({ title }) => title);
+  const titles = async (filter) =>
+    (await readAll(viewer, `/plans?placeId=${placeId}&${filter}`, 1)).map(({ title }) => title);
   assert.deepEqual(await titles('weekend=false'), ['Friday', 'Saturday', 'Monday']);
   assert.deepEqual(await titles('weekend=true'), ['Saturday']);
   assert.deepEqual(await titles('newcomerFriendly=true'), ['Friday']);
@@ -165,7 +191,10 @@ test('each reminder is sent once across restarts and servers, and follows a new 
   const plan = await hostPlan(host, { capacity: 1 }, [ana, ben]);
   // The embedded store admits one server, so there the one server races with itself.
   const second = server.settings.DATABASE_URL
-    ? await startServer(readConfig({ ...server.settings, PORT: '0' }, { local: true }), { clock: server.clock, jobs: false })
+    ? await startServer(readConfig({ ...server.settings, PORT: '0' }, { local: true }), {
+        clock: server.clock,
+        jobs: false,
+      })
     : null;
   t.after(() => second?.stop());
   async function afterHours(hours) {
@@ -196,10 +225,13 @@ test('afterwards a plan is past, is counted on profiles, and turns a concern int
   assert.deepEqual((await guest.get('/me/plans')).items, []);
   assert.equal((await guest.get('/me/plans?when=past')).items[0].id, plan.id);
   assert.equal((await ana.get(`/plans?when=past&placeId=${place.id}`)).items[0].id, plan.id);
-  assert.deepEqual((await ana.get(`/members/${lead.id}`)).plans, { hosted: 1, attended: 0 });
-  assert.deepEqual((await ana.get(`/members/${guest.id}`)).plans, { hosted: 0, attended: 1 });
+  assert.deepEqual((await ana.get(`/members/${lead.id}`)).planCounts, { hosted: 1, attended: 0 });
+  assert.deepEqual((await ana.get(`/members/${guest.id}`)).planCounts, { hosted: 0, attended: 1 });
   const companions = (await guest.get(`${plan.path}/companions`)).items;
-  assert.deepEqual(companions.map(({ id, relation }) => [id, relation.friend]), [[lead.id, 'none']]);
+  assert.deepEqual(
+    companions.map(({ id, relation }) => [id, relation.friend]),
+    [[lead.id, 'none']],
+  );
   assert.equal((await ana.try.get(`${plan.path}/companions`)).status, 403);
 
   await shy.post(`${plan.path}/all-well`);

@@ -17,7 +17,10 @@ async function sees(member, plan) {
   for (const part of ['attendees', 'calendar.ics']) {
     assert.equal((await member.try.get(`${plan.path}/${part}`)).status, opens ? 200 : 404);
   }
-  assert.equal((await readAll(member, '/plans')).some(({ id }) => id === plan.id), opens);
+  assert.equal(
+    (await readAll(member, '/plans')).some(({ id }) => id === plan.id),
+    opens,
+  );
   return opens;
 }
 
@@ -74,12 +77,18 @@ test('a plan for friends or verified members, and its shared card, show to nobod
   const [host, friend, verified] = await joinAll('Hana', 'Fritz', 'Vera');
   await befriend(host, friend);
   await server.db.rows(sql`update members set verified = true where id = ${verified.id}`);
-  for (const [audience, insider, outsider] of [['friends', friend, verified], ['verified', verified, friend]]) {
+  for (const [audience, insider, outsider] of [
+    ['friends', friend, verified],
+    ['verified', verified, friend],
+  ]) {
     const plan = await hostPlan(host, { audience });
     assert.deepEqual([await sees(insider, plan), await sees(outsider, plan)], [true, false]);
     assert.equal((await outsider.try.put(`${plan.path}/attendance`)).status, 404);
     assert.equal((await outsider.try.delete(`${plan.path}/attendance`)).status, 404);
-    assert.equal((await outsider.try.post('/reports', { targetType: 'plan', targetId: plan.id, reason: 'spam' })).status, 404);
+    assert.equal(
+      (await outsider.try.post('/reports', { targetType: 'plan', targetId: plan.id, reason: 'spam' })).status,
+      404,
+    );
     const post = await host.post('/posts', { clientId: audience, text: 'Come along', planId: plan.id });
     assert.equal((await insider.get(`/posts/${post.id}`)).plan.title, plan.title);
     assert.equal((await outsider.get(`/posts/${post.id}`)).plan, null);
@@ -106,10 +115,15 @@ test('unlisted, blocked and hidden guests are off the list, while the count stay
 
 test('a host’s hide rule keeps confirmed guests, drops those still waiting, and hides the plan from the rest', async () => {
   const [host] = await joinAll('Hana');
-  const [going, waiting, outsider] = await Promise.all([1, 2, 3].map(() => server.join('Pair', { accountType: 'couple' })));
+  const [going, waiting, outsider] = await Promise.all(
+    [1, 2, 3].map(() => server.join('Pair', { accountType: 'couple' })),
+  );
   const plan = await hostPlan(host, { capacity: 1 }, [going, waiting]);
   await host.patch('/me/profile', { hideFromCouples: true });
-  assert.deepEqual([await sees(going, plan), await sees(waiting, plan), await sees(outsider, plan)], [true, false, false]);
+  assert.deepEqual(
+    [await sees(going, plan), await sees(waiting, plan), await sees(outsider, plan)],
+    [true, false, false],
+  );
   assert.equal((await going.try.get((await going.get(plan.path)).host.photoUrl)).status, 200);
   assert.deepEqual(await guestNames(host, plan, 'waiting'), []);
 
@@ -151,7 +165,10 @@ test('an attendee hears that someone they blocked is going, unless that would le
   assert.equal(await isWarned((me, them) => block(me, them).then(() => block(them, me))), true);
   assert.equal(await isWarned((me, them) => block(them, me)), false);
   assert.equal(await isWarned((me, them) => block(them, me).then(() => block(me, them))), false);
-  assert.equal(await isWarned((me, them) => block(me, them).then(() => them.patch('/me/profile', { hideFromCouples: true }))), false);
+  assert.equal(
+    await isWarned((me, them) => block(me, them).then(() => them.patch('/me/profile', { hideFromCouples: true }))),
+    false,
+  );
 });
 
 test('nobody becomes a co-host over a guest’s block', async () => {
@@ -200,14 +217,20 @@ test('a report keeps what an edit replaced, and upholding it takes the plan and 
 
 test('a lapsed member can list, leave and cancel their plans, and learns nothing of others', async () => {
   const [lapsed, host] = [await server.join('Lars', { plan: 'weekly' }), await server.join('Hana')];
-  const later = { startsAt: new Date(+server.clock.now() + 20 * 864e5), endsAt: new Date(+server.clock.now() + 21 * 864e5) };
+  const later = {
+    startsAt: new Date(+server.clock.now() + 20 * 864e5),
+    endsAt: new Date(+server.clock.now() + 21 * 864e5),
+  };
   const own = await hostPlan(lapsed, later, [host]);
   const joined = await hostPlan(host, { ...later, meetingPoint: SECRET }, [lapsed]);
   server.clock.advance({ days: 11 });
 
   assert.deepEqual(refusal(await lapsed.try.get(joined.path)), [403, 'membership_required']);
   const { items } = await lapsed.get('/me/commitments');
-  assert.deepEqual(items.map(({ myStatus, canLeave }) => `${myStatus} ${canLeave}`).sort(), ['going true', 'host false']);
+  assert.deepEqual(items.map(({ myStatus, canLeave }) => `${myStatus} ${canLeave}`).sort(), [
+    'going true',
+    'host false',
+  ]);
   assert.doesNotMatch(JSON.stringify(items), new RegExp(`Hana|${host.id}|${SECRET}`));
   await lapsed.delete(`${joined.path}/attendance`);
   await lapsed.post(`${own.path}/cancel`);
