@@ -1,0 +1,97 @@
+import { empty, sql } from '../../platform/database/index.js';
+import { found } from '../../platform/errors.js';
+import { readCursor, toPage } from '../../platform/paging.js';
+import { areFriends, canSee, joinViewer } from '../members/visibility.js';
+import { selectPosts, toPost } from './card.js';
+import { canOpenPost, showsMember } from './visibility.js';
+
+const AFTER_EVERYTHING = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
+
+/** The key below which a newest-first page starts. */
+export function startOf(cursor) {
+  const [time, id] = readCursor(cursor) ?? AFTER_EVERYTHING;
+  return sql`(${time}::timestamptz, ${id}::uuid)`;
+}
+
+// A limit that is only a parameter is costed as a tenth of the table, and the query is then planned anew on every
+// call. The constant, one above the largest page, lets PostgreSQL keep its plan.
+const firstRows = (query, count) => sql`select * from (${query} limit 101) candidate limit ${count}`;
+
+const isOlderPost = (start) =>
+  sql`post.expires_at is null and post.deleted_at is null and (post.created_at, post.id) < ${start}`;
+const NEWEST_FIRST = sql`order by post.created_at desc, post.id desc`;
+
+const olderPosts = (viewer, now, start, filter = empty) => sql`
+  select post.* from posts post ${joinViewer(viewer.id)}
+  where ${isOlderPost(start)} ${filter} and ${canOpenPost(now)} ${NEWEST_FIRST}`;
+
+/**
+ * The work depends on the number of friends, not of posts. One index probe finds each friend's latest post. If
+ * `count` of those can be opened, nothing older than the last of them is on the page, and few friends remain to read.
+ */
+const friendsPosts = (viewer, now, start, count) => sql`
+  with latest as materialized (
+    select post.* from (
+      select friend_id from friendships where member_id = ${viewer.id} union all select ${viewer.id}::uuid) circle,
+    lateral (
+      select post.id, post.author_id, post.created_at from posts post
+      where post.author_id = circle.friend_id and ${isOlderPost(start)} ${NEWEST_FIRST} limit 1) post),
+  horizon as materialized (
+    select coalesce((
+      select head.created_at from (select * from latest order by created_at desc offset 0) head,
+      lateral (
+        select from posts post ${joinViewer(viewer.id)} where post.id = head.id and ${canOpenPost(now)} offset 0) open
+      order by head.created_at desc offset ${count - 1} limit 1), '-infinity') as since)
+  select post.* from latest, horizon, lateral (${firstRows(
+    olderPosts(viewer, now, start, sql`and post.author_id = latest.author_id and post.created_at >= horizon.since`),
+    count,
+  )}) post
+  where latest.created_at >= horizon.since ${NEWEST_FIRST}`;
+
+async function pageOfPosts({ db }, viewer, now, source, limit) {
+  const rows = await db.rows(sql`${selectPosts(viewer, now, firstRows(source, limit + 1))} ${NEWEST_FIRST}`);
+  return toPage(rows.map(toPost), limit);
+}
+
+export function readFeed(context, viewer, { scope, cursor, limit }) {
+  const [now, start] = [context.clock.now(), startOf(cursor)];
+  const source = scope === 'friends' ? friendsPosts(viewer, now, start, limit + 1) : olderPosts(viewer, now, start);
+  return pageOfPosts(context, viewer, now, source, limit);
+}
+
+export async function readMemberPosts(context, viewer, memberId, { cursor, limit }) {
+  const now = context.clock.now();
+  found(
+    await context.db.row(sql`
+      select member.id from members member ${joinViewer(viewer.id)}
+      where member.id = ${memberId} and ${canSee('member')}`),
+  );
+  const source = olderPosts(viewer, now, startOf(cursor), sql`and post.author_id = ${memberId}`);
+  return pageOfPosts(context, viewer, now, source, limit);
+}
+
+export async function readPost({ db, clock }, viewer, postId) {
+  const now = clock.now();
+  const source = sql`
+    select post.* from posts post ${joinViewer(viewer.id)} where post.id = ${postId} and ${canOpenPost(now)}`;
+  return toPost(found(await db.row(selectPosts(viewer, now, source))));
+}
+
+const STORY_COLUMNS = sql`,
+  post.author_id = viewer.id or exists (
+    select from story_views where post_id = post.id and member_id = viewer.id offset 0) as seen,
+  case when post.author_id = viewer.id then (
+    select count(*) from story_views look where look.post_id = post.id and ${showsMember('look.member_id')})
+  end as view_count`;
+
+export async function readStories({ db, clock }, viewer, { scope, cursor, limit }) {
+  const now = clock.now();
+  const order = sql`order by post.expires_at desc, post.id desc`;
+  const byFriend = showsMember('post.author_id', sql`(person.id = viewer.id or ${areFriends('viewer', 'person')})`);
+  const source = sql`
+    select post.* from posts post ${joinViewer(viewer.id)}
+    where post.expires_at > ${now} and (post.expires_at, post.id) < ${startOf(cursor)}
+      and ${scope === 'friends' ? byFriend : sql`true`} and ${canOpenPost(now)} ${order}`;
+  const rows = await db.rows(sql`${selectPosts(viewer, now, firstRows(source, limit + 1), STORY_COLUMNS)} ${order}`);
+  return toPage(rows.map(toPost), limit, (story) => [story.expiresAt, story.id]);
+}
