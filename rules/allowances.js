@@ -14,6 +14,8 @@ export const ALLOWANCES = {
   newPlans: { uses: 30, per: 24 * HOUR },
   reports: { uses: 60, per: HOUR },
   exports: { uses: 5, per: HOUR },
+  posts: { uses: 60, per: HOUR },
+  postComments: { uses: 40, per: 10 * MINUTE },
   writes: { uses: 300, per: MINUTE },
   placeSuggestions: { uses: 10, per: 24 * HOUR },
 };

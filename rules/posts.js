@@ -15,8 +15,7 @@ export const REACTIONS = ['like', 'sun', 'wave', 'laugh', 'thanks'];
 export const EMPTY_POST = 'Write something, or add a photo.';
 
 /** Up to ten photos, or one video on its own. */
-export const mediaFits = (media) =>
-  media.length <= (media.some(({ kind }) => kind === 'video') ? 1 : PHOTOS_MAX);
+export const mediaFits = (media) => media.length <= (media.some(({ kind }) => kind === 'video') ? 1 : PHOTOS_MAX);
 
 export const hasContent = ({ text, mediaIds, planId, repostOfId }) =>
   Boolean(text || mediaIds.length > 0 || planId || repostOfId);

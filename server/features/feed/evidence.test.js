@@ -76,7 +76,10 @@ test('what was written after a block, or while hidden, cannot be reported', asyn
   await ana.put(`/blocks/${blocked.id}`);
   await ana.patch('/me/profile', { hideFromCouples: true });
   const post = await share(ana);
-  assert.deepEqual([await report(blocked, post), await report(couple, post), await report(other, post)], [404, 404, 200]);
+  assert.deepEqual(
+    [await report(blocked, post), await report(couple, post), await report(other, post)],
+    [404, 404, 200],
+  );
 });
 
 test('an upheld report removes a comment or a post for everyone', async () => {
