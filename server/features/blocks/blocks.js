@@ -5,6 +5,7 @@ import { readCursor, toPage } from '../../platform/paging.js';
 import { haveAgreed } from '../members/agreements.js';
 import { canSee, isTakingPart } from '../members/visibility.js';
 
+// A repeat changes nothing but locks the row, so that an unblock cannot come between the list and the block.
 const addToBlockList = ({ db }, blockerId, blockedId, now) =>
   db.rows(sql`
     insert into block_list (blocker_id, blocked_id, display_name, username, created_at)
@@ -12,7 +13,7 @@ const addToBlockList = ({ db }, blockerId, blockedId, now) =>
     from members viewer left join members member on member.id = ${blockedId}
       and ${isTakingPart('viewer', now)} and ${canSee('member', { agreed: haveAgreed('member') })}
     where viewer.id = ${blockerId}
-    on conflict do nothing`);
+    on conflict (blocker_id, blocked_id) do update set created_at = block_list.created_at`);
 
 /** Answers alike whether or not the member exists or can be seen, so that it tells nothing and always works. */
 export function block(context, blockerId, blockedId) {
@@ -32,8 +33,8 @@ export function block(context, blockerId, blockedId) {
 export function unblock(context, blockerId, blockedId) {
   return context.transaction(async (context) => {
     const pair = sql`blocker_id = ${blockerId} and blocked_id = ${blockedId}`;
-    await context.db.rows(sql`delete from block_list where ${pair}`);
-    const removed = await context.db.row(sql`delete from blocks where ${pair} returning blocked_id`);
+    const listed = await context.db.row(sql`delete from block_list where ${pair} returning blocked_id`);
+    const removed = listed && (await context.db.row(sql`delete from blocks where ${pair} returning blocked_id`));
     if (removed) await raise(context, 'unblocked', { blockerId, blockedId });
   });
 }

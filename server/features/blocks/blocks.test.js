@@ -58,3 +58,19 @@ test('the list pages newest first, also behind the paywall', async () => {
   for (const id of ids) await unpaid.put(`/blocks/${id}`);
   assert.deepEqual(idsOf(await walk(unpaid, '/blocks')), ids.reverse());
 });
+
+test('a block and an unblock at once leave the list telling the truth', async () => {
+  const [one, other] = [await server.join('One'), await server.join('Other')];
+  for (let round = 0; round < 20; round++) {
+    await Promise.all([one.put(`/blocks/${other.id}`), one.delete(`/blocks/${other.id}`)]);
+    const listed = idsOf(await one.get('/blocks')).includes(other.id);
+    assert.equal((await other.try.get(`/members/${one.id}`)).status, listed ? 404 : 200);
+  }
+});
+
+test('a deleted member’s name leaves the list', async () => {
+  const [blocker, robin] = [await server.join('Blocker'), await server.join('Robin')];
+  assert.equal((await blockAndRead(blocker, robin)).displayName, 'Robin');
+  await robin.delete('/me');
+  assert.deepEqual(idsOf(await blocker.get('/blocks')), []);
+});
