@@ -7,8 +7,10 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import data from './en/data.json';
 import feed from './en/feed.json';
 import media from './en/media.json';
+import membership from './en/membership.json';
 import moderation from './en/moderation.json';
 import people from './en/people.json';
 import places from './en/places.json';
@@ -17,7 +19,9 @@ import settings from './en/settings.json';
 
 i18next.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { account, chat, common, feed, media, moderation, people, places, plans, settings } },
+  resources: {
+    en: { account, chat, common, data, feed, media, membership, moderation, people, places, plans, settings },
+  },
   defaultNS: 'common',
   fallbackNS: 'common',
   // React Native draws text as text.

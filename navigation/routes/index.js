@@ -1,6 +1,7 @@
 import { HomeTabs } from '../HomeTabs';
 import { accountRoutes } from './account';
 import { chatRoutes } from './chat';
+import { dataRoutes } from './data';
 import { feedRoutes } from './feed';
 import { mediaRoutes } from './media';
 import { moderationRoutes } from './moderation';
@@ -22,6 +23,7 @@ export const ROUTES = [
   ...planRoutes,
   ...placeRoutes,
   ...mediaRoutes,
+  ...dataRoutes,
 ];
 
 export const routesAt = (gate, role) =>

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AppleButton } from '../../components/account/AppleButton';
 import { Wordmark } from '../../components/account/Wordmark';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -33,6 +35,7 @@ function Greeting({ title, body }) {
 }
 
 function EmailStep({ emailForm }) {
+  const navigation = useNavigation();
   const { t } = useTranslation('account');
   return (
     <>
@@ -50,6 +53,19 @@ function EmailStep({ emailForm }) {
         onSubmitEditing={emailForm.submit}
       />
       <Button label={t('signIn.send')} busy={emailForm.saving} onPress={emailForm.submit} />
+      <AppleButton />
+      <Row>
+        {['guidelines', 'privacy'].map((page) => (
+          <Button
+            key={page}
+            small
+            grow
+            kind="quiet"
+            label={t(`signIn.${page}`)}
+            onPress={() => navigation.navigate('Policy', { page })}
+          />
+        ))}
+      </Row>
     </>
   );
 }

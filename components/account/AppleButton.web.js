@@ -1,0 +1,2 @@
+// Apple's sign-in sheet exists only on its own devices.
+export const AppleButton = () => null;
