@@ -11,6 +11,7 @@ export default {
   slug: 'sunward',
   scheme: 'sunward',
   version: '0.1.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -21,16 +22,21 @@ export default {
   },
   android: {
     package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#FFFFFF' },
     allowBackup: false,
     blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/icon.png' },
   experiments: { baseUrl: '/app' },
   extra: { hasMapKey: Boolean(googleMapsKey) },
   plugins: [
     'expo-apple-authentication',
     'expo-localization',
     'expo-video',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#FFFFFF', dark: { backgroundColor: '#07090D' } },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission }],
