@@ -13,15 +13,24 @@ export async function connectSocket(serverUrl, token) {
   const taken = new WeakSet();
   socket.on('message', (text) => frames.push(JSON.parse(text)));
   const closed = new Promise((resolve) => socket.once('close', resolve));
+  const open = new AbortController();
+  closed.then(() => open.abort());
   await once(socket, 'open');
 
   /** The data of the earliest matching frame that has not been taken yet, waiting for it if need be. */
   async function next(event, matches = () => true) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
+    const signal = AbortSignal.any([patience.signal, open.signal]);
     for (;;) {
       const frame = frames.find((frame) => frame.event === event && !taken.has(frame) && matches(frame.data));
-      if (frame) return (taken.add(frame), frame.data);
+      if (frame) {
+        clearTimeout(timer);
+        taken.add(frame);
+        return frame.data;
+      }
       await once(socket, 'message', { signal }).catch(() => {
+        clearTimeout(timer);
         throw new Error(`No ${event} arrived. Received: ${JSON.stringify(frames.slice(-10))}`);
       });
     }
