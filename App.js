@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogOverlay } from './components/DialogOverlay';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { CameraOverlay } from './components/media/CameraOverlay';
 import { ToastOverlay } from './components/ToastOverlay';
 import { useTheme } from './hooks/useTheme';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -25,6 +26,7 @@ export default function App() {
             <ErrorBoundary>
               <AppNavigator />
             </ErrorBoundary>
+            <CameraOverlay />
             <DialogOverlay />
             <ToastOverlay />
           </PersistQueryClientProvider>

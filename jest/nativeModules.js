@@ -22,3 +22,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => kept.delete(key),
   };
 });
+
+jest.mock('expo-video', () => {
+  const { useState } = require('react');
+  const createPlayer = () => ({ play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) });
+  return { VideoView: 'VideoView', useVideoPlayer: (source) => useState(() => ({ ...createPlayer(), source }))[0] };
+});

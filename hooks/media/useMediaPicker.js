@@ -1,0 +1,3 @@
+import { pickMedia } from '../../services/media/picker';
+
+export const useMediaPicker = () => pickMedia;

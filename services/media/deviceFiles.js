@@ -1,0 +1,66 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+// Where the picker, the camera and the crop leave their copies, and where we put downloads.
+const CACHE_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator', 'Downloads'];
+
+// Not in the cache, which the system may empty while something waits to be sent.
+const keptFolder = () => new Directory(Paths.document, 'outbox');
+// iOS moves the app's folder at each update, so a kept file is found by its name.
+const fileOf = ({ keptAs, uri }) => (keptAs ? new File(keptFolder(), keptAs) : new File(uri));
+const erase = (entry) => entry.exists && entry.delete();
+
+function prepared(folder) {
+  folder.create({ idempotent: true, intermediates: true });
+  return folder;
+}
+
+/** Photos and clips on this device. What `open` and `download` give must be released. */
+export const deviceFiles = {
+  async keep(local) {
+    const picked = fileOf(local);
+    const kept = new File(prepared(keptFolder()), randomUUID() + picked.extension);
+    await picked.copy(kept);
+    return { ...local, uri: kept.uri, keptAs: kept.name, pickedUri: local.uri };
+  },
+
+  async discard(local) {
+    erase(fileOf(local));
+    if (local.pickedUri) erase(new File(local.pickedUri));
+  },
+
+  /** Null if the file is gone. */
+  async sizeOf(local) {
+    const file = fileOf(local);
+    return file.exists ? file.size : null;
+  },
+
+  open: async (local) => ({ uri: fileOf(local).uri, release() {} }),
+
+  async send(local, url, { headers, onProgress, signal }) {
+    const { status, body } = await fileOf(local).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: local.mimeType,
+      // A background session would wait for a connection instead of failing, and hold up the queue.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    });
+    return { status, text: body };
+  },
+
+  async download(response) {
+    // A player tells a clip's format by its extension.
+    const extension = response.headers.get('content-type').split('/')[1];
+    const file = new File(prepared(new Directory(Paths.cache, 'Downloads')), `${randomUUID()}.${extension}`);
+    await file.write(new Uint8Array(await response.arrayBuffer()));
+    return { uri: file.uri, release: () => erase(file) };
+  },
+
+  async wipe() {
+    erase(keptFolder());
+    for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+  },
+};
