@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 
 import { CentredScreen } from '../components/CentredScreen';
+import { NoticeOverlay } from '../components/chat/NoticeOverlay';
 import { QueryStatus } from '../components/QueryStatus';
 import { useGate } from '../hooks/useGate';
 import { useServerFacts } from '../hooks/useServerFacts';
@@ -40,6 +41,7 @@ export function AppNavigator() {
             ))}
           </Pages.Group>
         </Pages.Navigator>
+        {gate === 'open' && <NoticeOverlay />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import { keepAreaFresh } from './nearbyArea';
+import { startChat } from './chat/startChat';
 import { SocketService } from './SocketService';
 import { watchNotifications } from './watchNotifications';
 
@@ -6,6 +7,7 @@ import { watchNotifications } from './watchNotifications';
 export const memberServices = [
   watchNotifications,
   keepAreaFresh,
+  startChat,
   // The socket comes last, so that the others hear it open.
   SocketService.start,
 ];

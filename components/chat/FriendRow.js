@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRequestActions } from '../../hooks/chat/useRequestActions';
+import { useBlock } from '../../hooks/people/useBlock';
+import { formatDate } from '../../utils/time';
+import { Card } from '../Card';
+import { MemberRow } from '../MemberRow';
+import { MenuSheet } from '../MenuSheet';
+import { RoundButton } from '../RoundButton';
+import { ChatRequestSheet } from './ChatRequestSheet';
+
+export function FriendRow({ friend }) {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { unfriend } = useRequestActions();
+  const block = useBlock();
+  const [sheet, setSheet] = useState(null);
+  const { displayName: name, conversationId } = friend;
+  const close = () => setSheet(null);
+
+  return (
+    <Card>
+      <MemberRow member={friend} detail={t('friends.since', { date: formatDate(friend.friendsSince) })}>
+        <RoundButton
+          icon={conversationId ? 'chatbubble' : 'chatbubble-outline'}
+          label={t(conversationId ? 'friends.message' : 'friends.ask', { name })}
+          onPress={() => (conversationId ? navigation.navigate('Conversation', { conversationId }) : setSheet('ask'))}
+        />
+        <RoundButton
+          kind="plain"
+          icon="ellipsis-horizontal"
+          label={t('friends.more', { name })}
+          onPress={() => setSheet('menu')}
+        />
+      </MemberRow>
+      {sheet === 'ask' && <ChatRequestSheet member={friend} onClose={close} />}
+      {sheet === 'menu' && (
+        <MenuSheet
+          title={name}
+          onClose={close}
+          actions={[
+            { icon: 'person-remove-outline', label: t('unfriend.action'), onPress: () => unfriend(friend) },
+            { icon: 'ban-outline', label: t('common:block'), destructive: true, onPress: () => block(friend) },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { radius, size } from '../../../constants/theme';
+import { useComposer } from '../../../hooks/chat/useComposer';
+import { AppText } from '../../AppText';
+import { GifSheet } from '../../media/GifSheet';
+import { MenuSheet } from '../../MenuSheet';
+import { PinnedBar } from '../../PinnedBar';
+import { RoundButton } from '../../RoundButton';
+import { Row, Stack } from '../../Stack';
+import { TextField } from '../../TextField';
+import { AttachmentTray } from './AttachmentTray';
+import { growsWithText } from './growsWithText';
+import { Quote } from './Quote';
+
+function AttachMenu({ composer: { attach, inCommunity, hasRoom }, onGif, onClose }) {
+  const { t } = useTranslation('chat');
+  const fromDevice = [
+    {
+      icon: 'images-outline',
+      label: t(inCommunity ? 'composer.libraryOrClip' : 'composer.library'),
+      onPress: () => attach('library'),
+    },
+    { icon: 'camera-outline', label: t('composer.camera'), onPress: () => attach('camera') },
+  ];
+  const actions = [...(hasRoom ? fromDevice : []), { icon: 'happy-outline', label: t('composer.gif'), onPress: onGif }];
+  return <MenuSheet title={t('composer.attach')} actions={actions} onClose={onClose} />;
+}
+
+export function ComposerBar({ conversationId, replyTo, onReplied }) {
+  const { t } = useTranslation('chat');
+  const composer = useComposer(conversationId, { replyTo, onReplied });
+  const input = useRef(null);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+
+  const repliedId = replyTo?.id;
+  useEffect(() => {
+    if (repliedId) input.current.focus();
+  }, [repliedId]);
+
+  function openAttach() {
+    input.current.blur();
+    setSheet('attach');
+  }
+
+  return (
+    <PinnedBar>
+      {replyTo && (
+        <Row>
+          <Quote quote={replyTo} style={styles.quote} />
+          <RoundButton kind="plain" icon="close" label={t('composer.cancelReply')} onPress={onReplied} />
+        </Row>
+      )}
+      {composer.tray.files.length > 0 && <AttachmentTray composer={composer} />}
+      {composer.excess > 0 && (
+        <AppText role="alert" tone="danger">
+          {t('composer.tooLong', { count: composer.excess })}
+        </AppText>
+      )}
+      <Row style={styles.bar}>
+        <RoundButton icon="add" label={t('composer.attach')} onPress={openAttach} />
+        <Stack grow>
+          <TextField
+            ref={input}
+            multiline
+            aria-label={t('composer.label')}
+            placeholder={t('composer.label')}
+            value={composer.text}
+            onChangeText={composer.type}
+            style={[styles.input, growsWithText]}
+          />
+        </Stack>
+        <RoundButton
+          kind="solid"
+          icon="arrow-up"
+          label={t('composer.send')}
+          disabled={!composer.canSend}
+          onPress={composer.send}
+        />
+      </Row>
+      {sheet === 'attach' && <AttachMenu composer={composer} onGif={() => setSheet('gif')} onClose={close} />}
+      {sheet === 'gif' && <GifSheet onPick={composer.sendGif} onClose={close} />}
+    </PinnedBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'flex-end' },
+  quote: { flex: 1 },
+  // Five lines, and then it scrolls.
+  input: { minHeight: size.touch, maxHeight: 124, paddingVertical: 10, lineHeight: 20, borderRadius: radius.lg },
+});

@@ -1,0 +1,2 @@
+/** A phone's multiline input grows unaided. */
+export const growsWithText = null;

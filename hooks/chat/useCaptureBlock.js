@@ -1,0 +1,1 @@
+export { usePreventScreenCapture as useCaptureBlock } from 'expo-screen-capture';

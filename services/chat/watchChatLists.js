@@ -1,0 +1,35 @@
+import { COMMUNITY_ID } from '../../rules/chat';
+import { SocketService } from '../SocketService';
+import { refetchAfresh, refreshContacts, signedInMemberId } from './contacts';
+import { createLanes } from './engine/lanes.js';
+
+const CONTACT_EVENTS = [
+  'open',
+  'chat.resync',
+  'conversation.update',
+  'request.new',
+  'request.update',
+  'friends.update',
+];
+// Every member hears each message in the Community group, and must not refetch for each.
+const REST_MS = { personal: 300, group: 4000 };
+
+async function refetchAndRest(pace) {
+  await refetchAfresh('conversations');
+  await new Promise((resolve) => setTimeout(resolve, REST_MS[pace]));
+}
+
+/** Keeps the lists of the Chats tab and its badge current. Counts come from the server, so devices agree. */
+export function watchChatLists() {
+  const lanes = createLanes();
+  const refetch = (pace) => lanes.run(pace, refetchAndRest);
+  const onMessage = ({ conversationId }) => refetch(conversationId === COMMUNITY_ID ? 'group' : 'personal');
+
+  const stops = [
+    ...CONTACT_EVENTS.map((event) => SocketService.on(event, refreshContacts)),
+    SocketService.on('message.new', onMessage),
+    SocketService.on('message.update', onMessage),
+    SocketService.on('receipt', ({ memberId }) => memberId === signedInMemberId() && refetch('personal')),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

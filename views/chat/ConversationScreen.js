@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ComposerBar } from '../../components/chat/thread/ComposerBar';
+import { LockedBar } from '../../components/chat/thread/LockedBar';
+import { MessageList } from '../../components/chat/thread/MessageList';
+import { ThreadMenu } from '../../components/chat/thread/ThreadMenu';
+import { ThreadTitle } from '../../components/chat/thread/ThreadTitle';
+import { QueryStatus } from '../../components/QueryStatus';
+import { Screen } from '../../components/Screen';
+import { space } from '../../constants/theme';
+import { useThread } from '../../hooks/chat/useThread';
+import { quoteOf } from '../../utils/chat';
+
+function Conversation({ conversationId }) {
+  const { t } = useTranslation('chat');
+  const thread = useThread(conversationId);
+  const [repliedId, setRepliedId] = useState(null);
+  // The keyboard covers the home bar, so the room kept for that is given back.
+  const keyboardOffset = -Math.max(useSafeAreaInsets().bottom - space.md, 0);
+
+  const { conversation, rows, loaded, gone } = thread;
+  const writable = conversation?.state === 'open';
+  const replied = rows.find(({ message }) => message.id === repliedId && !message.deleted)?.message;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
+      <Screen
+        title={conversation ? <ThreadTitle conversation={conversation} /> : t('thread.title')}
+        actions={conversation && <ThreadMenu conversation={conversation} />}
+      >
+        {loaded || rows.length > 0 ? (
+          <MessageList thread={thread} onReply={setRepliedId} />
+        ) : (
+          <View style={[styles.fill, styles.status]}>{!gone && <QueryStatus query={thread} />}</View>
+        )}
+        {writable && (
+          <ComposerBar
+            conversationId={conversationId}
+            replyTo={replied && quoteOf(replied)}
+            onReplied={() => setRepliedId(null)}
+          />
+        )}
+        {!writable && (conversation || gone) && <LockedBar conversation={conversation} />}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A notice can swap the conversation under this screen, and nothing half-written may carry over. */
+export function ConversationScreen({ route: { params } }) {
+  return <Conversation key={params.conversationId} conversationId={params.conversationId} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, status: { padding: space.gutter } });
