@@ -4,8 +4,10 @@ import { program } from 'commander';
 import { startServer } from './app.js';
 import { readConfig } from './config.js';
 import { commands, runCommand } from './control.js';
+import { restore } from './features/backup/restore.js';
 import { hasWebBuild } from './http/web.js';
 import { OperatorError, Refusal } from './platform/errors.js';
+import { createLog } from './platform/log.js';
 import { version } from './version.js';
 
 const print = (text) => console.log(text);
@@ -24,6 +26,17 @@ program
   .description('serve the API and the web app')
   .option('--local', 'for trying it out: print sign-in codes and accept test purchases')
   .action(serve);
+
+// Unlike the other commands it must not find the store migrated, so it opens no context.
+program
+  .command('restore')
+  .description('load a backup into an empty store')
+  .argument('<file>')
+  .action(async (file) => {
+    const config = readConfig(process.env);
+    await restore(config, file, createLog(config));
+    print(`Restored ${file}.`);
+  });
 
 for (const [name, { declare }] of Object.entries(commands)) {
   const command = program.command(name);

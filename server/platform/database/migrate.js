@@ -6,21 +6,22 @@ import { OperatorError } from '../errors.js';
 
 const MIGRATION_LOCK = 4000;
 
-/** All or nothing, and one process at a time. */
-export function migrate(db) {
-  return db.transaction(async (tx) => {
-    await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
-    const migrations = new Postgrator({
-      driver: 'pg',
-      migrationPattern: path.join(import.meta.dirname, '../migrations/*.sql').replaceAll(path.sep, '/'),
-      schemaTable: 'schema_version',
-      newline: 'LF',
-      execQuery: tx.query,
-    });
-    // Postgrator would migrate downwards, and lose data.
-    if ((await migrations.getDatabaseVersion()) > (await migrations.getMaxVersion())) {
-      throw new OperatorError('This database was written by a newer release. Upgrade the server to open it.');
-    }
-    await migrations.migrate();
+/** Migrates up to `version`, by default the latest, in the caller's transaction and one process at a time. */
+export async function migrateWithin(tx, version) {
+  await tx.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+  const migrations = new Postgrator({
+    driver: 'pg',
+    migrationPattern: path.join(import.meta.dirname, '../migrations/*.sql').replaceAll(path.sep, '/'),
+    schemaTable: 'schema_version',
+    newline: 'LF',
+    execQuery: tx.query,
   });
+  const latest = await migrations.getMaxVersion();
+  // Postgrator would migrate downwards, and lose data.
+  if ((version ?? (await migrations.getDatabaseVersion())) > latest) {
+    throw new OperatorError('This data was written by a newer release. Upgrade the server to open it.');
+  }
+  await migrations.migrate(String(version ?? latest));
 }
+
+export const migrate = (db) => db.transaction((tx) => migrateWithin(tx));
