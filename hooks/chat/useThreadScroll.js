@@ -24,7 +24,10 @@ export function useThreadScroll(thread, list) {
   }
   const toLatest = () => list.current?.scrollToEnd({ animated: false });
 
-  const openAtNew = useEffectEvent(() => dragged.current || scrollTo((row) => row.startsNew, { viewPosition: 0.15 }));
+  const openAtNew = useEffectEvent(() => {
+    const top = list.current.getFirstVisibleIndex();
+    if (!dragged.current && top > 0) scrollTo((row, index) => row.startsNew && index <= top, { viewPosition: 0.15 });
+  });
   useEffect(() => {
     if (!drawn || !fresh) return;
     // The list first finishes its own move to the bottom.

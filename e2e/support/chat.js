@@ -1,0 +1,29 @@
+import { say } from '../../server/testing/chat.js';
+import { plainPhoto } from '../../server/testing/pictures.js';
+import { button, field } from './fixtures.js';
+
+/** Sends messages from another device of the member's. */
+export async function sendAs(member, conversationId, ...texts) {
+  const socket = await member.connect();
+  const messages = [];
+  for (const text of texts) messages.push(await say(socket, conversationId, text));
+  await socket.close();
+  return messages;
+}
+
+export async function write(page, words) {
+  await field(page, 'Message').fill(words);
+  await button(page, 'Send').click();
+}
+
+/** A bubble is spoken as "Ann: Hello, 14:05, Read". */
+export const bubble = (page, words, status = '') =>
+  page.getByTestId('messages').getByRole('button', { name: new RegExp(`^[^:]+: ${words},.*${status}$`) });
+
+export async function attachPhoto(page) {
+  const buffer = await plainPhoto({ width: 800, height: 600 });
+  await button(page, 'Attach').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose a photo/).click();
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
