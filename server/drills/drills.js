@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -65,7 +66,7 @@ export async function outageDrill(env, outage) {
     await eventually(async () => {
       const [speaker, listener] = [await ana.connect(), await second.as(ben).connect()];
       await listener.drain();
-      const { id } = await say(speaker, conversationId, 'Back again');
+      const { id } = await say(speaker, conversationId, randomUUID());
       await listener.next('message.new', (message) => message.id === id);
     });
     return { statusDuring, closedWith, ...(await eventually(() => ledger.audit(second))) };
