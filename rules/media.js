@@ -28,7 +28,7 @@ export const MEDIA_REFUSALS = {
   damaged: 'This file is damaged and cannot be read. Choose another.',
 };
 
-export const mediaQuery = z.object({ size: z.enum(Object.keys(PHOTO_SIZES)).default('full') });
+export const mediaQuery = z.object({ size: z.enum(Object.keys(PHOTO_SIZES)).optional() });
 
 export const gifId = z.string().regex(/^[a-z0-9-]{1,64}$/, 'This is not a known GIF.');
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -8,16 +6,18 @@ export async function openFileStore({ dataDir }) {
   const folder = path.join(dataDir, 'media');
   await fs.mkdir(folder, { recursive: true });
   const pathOf = (key) => path.join(folder, key);
+  const partialOf = (key) => pathOf(`${key}.partial`);
 
   return {
     /** Whole or not at all. `content` is a buffer or a stream. */
     async write(key, content) {
-      const partial = pathOf(`${randomUUID()}.partial`);
+      const partial = partialOf(key);
       await fs.writeFile(partial, content, { flush: true });
       await fs.rename(partial, pathOf(key));
     },
-    read: async (key, range) => createReadStream(pathOf(key), range),
-    remove: (key) => fs.rm(pathOf(key), { force: true }),
-    keys: () => fs.readdir(folder),
+    /** Rejects with `ENOENT` if there is no such file. */
+    read: async (key, range) => (await fs.open(pathOf(key))).createReadStream(range),
+    remove: (key) => Promise.all([pathOf(key), partialOf(key)].map((file) => fs.rm(file, { force: true }))),
+    keys: async () => (await fs.readdir(folder)).filter((name) => !name.endsWith('.partial')),
   };
 }

@@ -1,30 +1,51 @@
 import multipart from '@fastify/multipart';
 
 import { idParams } from '../../../rules/fields.js';
+import { mediaQuery } from '../../../rules/media.js';
 import { notFound } from '../../platform/errors.js';
 import { findVisibleMedia } from './access.js';
 import { mediaSchema } from './attachments.js';
+import { eraseAllOwned, eraseDueMedia, eraseUnattached } from './erase.js';
 import { sendMedia } from './send.js';
-import { storeMedia } from './store.js';
+import { MOST_BODY_BYTES, receiveUpload } from './upload.js';
 
 const config = { access: 'account' };
 
-function routes(app, context) {
-  app.post('/media', { config, schema: { summary: 'Upload', response: { 200: mediaSchema } } }, async (request) =>
-    storeMedia(context, { ownerId: request.viewer.id, bytes: await (await request.file()).toBuffer() }),
-  );
-
-  app.get('/media/:id', { config, schema: { summary: 'Download', params: idParams } }, async (request, reply) => {
-    const { viewer, params } = request;
-    const media = await findVisibleMedia(context, viewer, params.id);
-    if (!media) {
-      for (const feature of context.features) await feature.refuseMedia?.(context, viewer, params.id);
-      throw notFound();
-    }
-    const options = {};
-    for (const feature of context.features) Object.assign(options, await feature.onDownload?.(context, viewer, media));
-    return sendMedia(context, request, reply, media, options);
-  });
+async function download(context, request, reply) {
+  const { viewer, params } = request;
+  const media = await findVisibleMedia(context, viewer, params.id);
+  if (!media) {
+    for (const feature of context.features) await feature.refuseMedia?.(context, viewer, params.id);
+    throw notFound();
+  }
+  for (const feature of context.features) await feature.onDownload?.(context, viewer, media, request);
+  return sendMedia(context, request, reply, media);
 }
 
-export const media = { routes, plugins: (app) => app.register(multipart, { limits: { fileSize: 50e6 } }) };
+function routes(app, context) {
+  app.post(
+    '/media',
+    {
+      config,
+      schema: { summary: 'Upload a photo or a clip, as the multipart part `file`', response: { 200: mediaSchema } },
+    },
+    (request) => receiveUpload(context, request),
+  );
+
+  app.get(
+    '/media/:id',
+    {
+      config,
+      schema: { summary: 'A photo in one of its sizes, or a clip', params: idParams, querystring: mediaQuery },
+    },
+    (request, reply) => download(context, request, reply),
+  );
+}
+
+export const media = {
+  plugins: (app) =>
+    app.register(multipart, { limits: { fileSize: MOST_BODY_BYTES, files: 1, fields: 5, fieldSize: 1024 } }),
+  routes,
+  sweeps: [eraseDueMedia],
+  on: { deleted: eraseUnattached, purged: eraseAllOwned },
+};

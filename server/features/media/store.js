@@ -1,39 +1,71 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 
 import { addDays } from 'date-fns/addDays';
-import sharp from 'sharp';
+import { addHours } from 'date-fns/addHours';
 
 import { sql } from '../../platform/database/index.js';
+import { found } from '../../platform/errors.js';
 import { mediaCard } from './attachments.js';
+import { openScratchFile, refuseUpload, takeIn } from './intake.js';
+import { fileKey, FORMATS, keyOf } from './keys.js';
+import { runInWorker } from './workers.js';
 
-/** Cleans and stores a file, given as `path` or `bytes`, as an unattached upload. Returns its card. */
-export async function storeMedia({ db, files, clock }, { ownerId, path, bytes }) {
-  const { data, info } = await sharp(path ?? bytes)
-    .autoOrient()
-    .webp()
-    .toBuffer({ resolveWithObject: true });
+const CLEANER = new URL('./worker/index.js', import.meta.url);
+const UNATTACHED_DAYS = 2;
+
+async function save({ db, files, clock }, ownerId, { kind, sizes, bytes, ...facts }) {
   const id = randomUUID();
-  await files.write(id, data);
+  await db.rows(sql`insert into loose_files (file_id, check_after) values (${id}, ${addHours(clock.now(), 1)})`);
+  for (const [size, content] of Object.entries(sizes)) await files.write(fileKey(id, size), content);
+
+  const { width, height, durationSec = null, placeholder = null } = facts;
+  const now = clock.now();
   const { card } = await db.row(sql`
-    insert into media (id, owner_id, kind, width, height, erase_after, created_at)
-    values (${id}, ${ownerId}, 'photo', ${info.width}, ${info.height}, ${addDays(clock.now(), 2)}, ${clock.now()})
+    insert into media (id, owner_id, kind, width, height, duration_sec, placeholder, bytes, erase_after, created_at)
+    values (${id}, ${ownerId}, ${kind}, ${width}, ${height}, ${durationSec}, ${placeholder}, ${bytes},
+      ${addDays(now, UNATTACHED_DAYS)}, ${now})
     returning ${mediaCard('media')} as card`);
   return card;
 }
 
-/** A second file with a life of its own, attached to a subject. Returns its card. */
-export async function copyMedia({ db, files, clock }, mediaId, { ownerId, subjectType, subjectId }) {
-  const id = randomUUID();
-  await files.write(id, await files.read(mediaId));
-  const { card } = await db.row(sql`
-    insert into media (id, owner_id, kind, width, height, description, subject_type, subject_id, created_at)
-    select ${id}, ${ownerId}, kind, width, height, description, ${subjectType}, ${subjectId}, ${clock.now()}
-    from media where id = ${mediaId}
+/**
+ * Cleans a file, given as `chunks`, `bytes` or a `path`, and stores it as an unattached upload. Returns its card.
+ * `admitKind(kind)` may throw, to refuse a photo or a clip before the rest of it is read.
+ */
+export async function storeMedia(context, { ownerId, chunks, bytes, path, admitKind }) {
+  const source = await openScratchFile(context.config);
+  let target;
+  try {
+    const { kind, mimeType } = await takeIn(chunks ?? (bytes ? [bytes] : createReadStream(path)), source, admitKind);
+    if (kind === 'video') target = await openScratchFile(context.config);
+
+    const task = { kind, mimeType, sourceFd: source.fd, targetFd: target?.fd };
+    const { refusal, ...cleaned } = await runInWorker(CLEANER, task);
+    if (refusal) throw refuseUpload(refusal);
+
+    const content = target
+      ? { sizes: { full: target.createReadStream({ start: 0 }) }, bytes: (await target.stat()).size }
+      : { bytes: cleaned.sizes.full.length };
+    return await save(context, ownerId, { kind, ...cleaned, ...content });
+  } finally {
+    await Promise.all([source.close(), target?.close()]);
+  }
+}
+
+/** The same picture with a life of its own, attached to a subject. Returns its card. */
+export async function copyMedia({ db, clock }, mediaId, { ownerId, subjectType, subjectId }) {
+  const copy = await db.row(sql`
+    insert into media (id, copy_of, owner_id, subject_type, subject_id, created_at,
+      kind, width, height, duration_sec, placeholder, bytes, description)
+    select gen_random_uuid(), coalesce(copy_of, id), ${ownerId}, ${subjectType}, ${subjectId}, ${clock.now()},
+      kind, width, height, duration_sec, placeholder, bytes, description
+    from media where id = ${mediaId} for key share
     returning ${mediaCard('media')} as card`);
-  return card;
+  return found(copy).card;
 }
 
 /** The largest stored size. */
 export async function openOriginal({ files }, media) {
-  return { stream: await files.read(media.id), extension: media.kind === 'video' ? 'mp4' : 'webp' };
+  return { stream: await files.read(keyOf(media)), extension: FORMATS[media.kind].extension };
 }

@@ -6,6 +6,10 @@ create table media (
   height integer not null,
   duration_sec integer,
   placeholder text,
+  -- Of the largest size.
+  bytes integer not null default 0,
+  -- A copy shares the files of the upload that it came from, which stay until no row names them.
+  copy_of uuid,
   description text not null default '',
   moderation text not null default 'pending' check (moderation in ('pending', 'ok', 'removed')),
   -- What it is attached to decides who may see it.
@@ -17,6 +21,7 @@ create table media (
 );
 create index on media (subject_id, position);
 create index on media (owner_id);
+create index on media (copy_of) where copy_of is not null;
 create index on media (erase_after) where erase_after is not null;
 
 -- A file is not erased while something, such as a report, holds it.
@@ -26,3 +31,11 @@ create table media_holds (
   primary key (media_id, holder_id)
 );
 create index on media_holds (holder_id);
+
+-- Files that may have no row: noted before an upload is written and when a row is deleted, so a crash strands none.
+create table loose_files (
+  id uuid primary key default gen_random_uuid(),
+  file_id uuid not null,
+  check_after timestamptz not null
+);
+create index on loose_files (check_after);
