@@ -23,6 +23,7 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use postgres://user:password@host/database.')
     .optional(),
+  S3_URL: z.url({ protocol: /^https?$/, error: 'Use https://key:secret@host/bucket.' }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtp://user:password@host:587 or smtps://…' }).optional(),
   MAIL_FROM: email.optional(),
   MODERATOR_EMAILS: commaSeparated(email),
@@ -66,6 +67,7 @@ export function readConfig(env, { local = false } = {}) {
     trustedProxies: given.TRUSTED_PROXIES,
     dataDir: path.resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
+    s3Url: given.S3_URL,
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM,
     moderatorEmails: given.MODERATOR_EMAILS,

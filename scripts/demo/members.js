@@ -1,8 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { plainPhoto } from '../../server/testing/pictures.js';
-
-const drawAvatar = () => plainPhoto();
+import { drawAvatar } from './drawings.js';
 
 // Named after plants and weather, so that nobody takes them for real people.
 const CAST = [
@@ -43,7 +41,13 @@ export async function seedMembers(demo) {
   async function join([name, accountType, experience, bio], index) {
     server.clock.set(subDays(today, 80 - 3 * index));
     const username = name.toLowerCase().replace(' demo', '').replace(' & ', '_');
-    return server.join(name, { username, accountType, experience, bio, photo: await drawAvatar(index) });
+    return server.join(name, {
+      username,
+      accountType,
+      experience,
+      bio,
+      photo: await drawAvatar(index + 1, { accountType }),
+    });
   }
 
   demo.moderator = await join(MODERATOR, -1);

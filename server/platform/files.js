@@ -1,8 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-/** Media files by key, in a folder that several processes may share. */
-export async function openFileStore({ dataDir }) {
+/** Media files by key, in a bucket or in a folder that several processes may share. */
+export async function openFileStore({ dataDir, s3Url }) {
+  if (s3Url) return (await import('./s3.js')).openS3Store(s3Url);
+
   const folder = path.join(dataDir, 'media');
   await fs.mkdir(folder, { recursive: true });
   const pathOf = (key) => path.join(folder, key);

@@ -4,7 +4,7 @@ import { id, instant } from '../../rules/fields.js';
 import { invalid } from './errors.js';
 
 /** The usual sort key: a time, with the id to break ties. */
-export const timeAndId = z.tuple([instant.refine((time) => time >= '0001'), id]);
+export const timeAndId = z.tuple([instant, id]);
 
 /** The sort key that a cursor holds, or null on the first page. */
 export function readCursor(cursor, keySchema = timeAndId) {
