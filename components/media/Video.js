@@ -16,7 +16,7 @@ export function Video({ url, style, contentFit = 'cover', onError, ...playback }
   const styles = useStyles();
   const clip = useClipSource(url);
   const [fault, setFault] = useState(null);
-  const error = clip.error ?? (fault?.url === url ? fault.error : null);
+  const error = clip.error ?? (fault && fault.url === url ? fault.error : null);
   const report = useEffectEvent(() => onError?.(error));
   useEffect(() => {
     if (error) report();
