@@ -2,6 +2,9 @@ import fs from 'node:fs';
 
 import { cleanPhoto } from './photo.js';
 
+// The decoders describe a damaged file on the console, which would spoil the server's log. This thread has its own.
+Object.assign(console, { log() {}, warn() {} });
+
 function openSource(fd) {
   const { size } = fs.fstatSync(fd);
   function read(start, end) {
