@@ -4,6 +4,7 @@ import path from 'node:path';
 import { startTestServer } from '../../server/testing/server.js';
 import { runLocally } from '../local.js';
 import { ROOT } from '../run.js';
+import { seedChat } from './chat.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
 import { seedPeople } from './people.js';
 
@@ -14,6 +15,7 @@ const SEEDS = [
   seedMembers,
   // places, people, chat, plans, feed, moderation
   seedPeople,
+  seedChat,
 ];
 
 /** Fills `server` with fictional members and what they did, all through the API. */

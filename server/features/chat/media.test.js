@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { chattingPair, joinConnected, messagesOf, say, trySay } from '../../testing/chat.js';
+import { plainClip } from '../../testing/clips.js';
 import { report } from '../../testing/moderation.js';
 import { plainPhoto } from '../../testing/pictures.js';
 import { startTestServer } from '../../testing/server.js';
@@ -82,6 +83,18 @@ test('of several devices that open view-once media at once one gets it, and othe
   const third = await server.join();
   assert.equal(await stateFor(third, id), 'ready');
   assert.deepEqual([await statusOf(third, paths[1]), await statusOf(third, paths[0])], [200, 410]);
+});
+
+test('a view-once clip plays once', async () => {
+  const sender = await joinConnected(server, 'Sender');
+  const { id: mediaId } = await sender.upload(await plainClip({ seconds: 1 }));
+  const { id, viewOnce } = await say(sender.socket, 'community', { mediaId, viewOnce: true });
+  assert.deepEqual(viewOnce, { kind: 'video', state: 'ready' });
+
+  const viewer = await server.join();
+  const { status, headers } = await viewer.try.get(`/messages/${id}/view-once`);
+  assert.deepEqual([status, headers.get('content-type')], [200, 'video/mp4']);
+  assert.equal(await statusOf(viewer, `/messages/${id}/view-once`), 410);
 });
 
 test('view-once media is unknown to someone its sender has blocked', async () => {

@@ -80,7 +80,7 @@ export function messageRoutes(app, context) {
     { schema: { summary: 'Open view-once media, which uses it up', params } },
     async (request, reply) => {
       const media = await openViewOnce(context, request.viewer, request.params.id, request);
-      return sendMedia(context, request, reply, media, { cache: false });
+      return sendMedia(context, request, reply, media);
     },
   );
 }

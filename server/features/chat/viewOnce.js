@@ -8,7 +8,7 @@ import { isUnexpired } from './view.js';
 const gone = () => new Refusal(410, 'gone', 'This could be viewed once, and is no longer available.');
 
 /** A thumbnail would be a preview, and a HEAD would use up the view for nothing. */
-const asksForWholeFile = (request) => request.method === 'GET' && !request.query.size;
+const asksForWholeFile = (request) => request.method === 'GET' && request.query.size === undefined;
 
 /** Uses up the viewer's one view, and returns the row of `media` to send. */
 export async function openViewOnce(context, viewer, messageId, request) {
@@ -41,7 +41,6 @@ export async function onDownload(context, viewer, media, request) {
     viewer.role === 'moderator' &&
     (await context.db.row(sql`select holder_id from media_holds where media_id = ${media.id} limit 1`));
   if (!isEvidence) await openViewOnce(context, viewer, media.subjectId, request);
-  return { cache: false };
 }
 
 /** Once its day is over or its file erased, view-once media is gone rather than unknown. */
