@@ -1,5 +1,6 @@
 import { keepAreaFresh } from './nearbyArea';
 import { startChat } from './chat/startChat';
+import { PostOutbox } from './feed/PostOutbox';
 import { SocketService } from './SocketService';
 import { watchNotifications } from './watchNotifications';
 
@@ -8,6 +9,7 @@ export const memberServices = [
   watchNotifications,
   keepAreaFresh,
   startChat,
+  PostOutbox.start,
   // The socket comes last, so that the others hear it open.
   SocketService.start,
 ];

@@ -1,0 +1,1 @@
+export const REACTION_EMOJI = { like: '👍', sun: '☀️', wave: '👋', laugh: '😄', thanks: '🙏' };
