@@ -36,7 +36,7 @@ export async function attachMedia(
     update media set subject_type = ${subjectType}, subject_id = ${subjectId}, position = given.position,
       description = coalesce(given.description, ''), erase_after = ${eraseAfter}
     from unnest(${mediaIds}::uuid[], ${descriptions}::text[]) with ordinality given (id, description, position)
-    where media.id = given.id and owner_id = ${ownerId} and subject_id is null and kind = coalesce(${kind}, kind)
+    where media.id = given.id and owner_id is not distinct from ${ownerId} and subject_id is null and kind = coalesce(${kind}, kind)
     returning media.id, kind`);
   if (attached.length < mediaIds.length) throw invalid({ [field]: 'This upload cannot be used. Please add it again.' });
   return attached;

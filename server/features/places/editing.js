@@ -2,7 +2,8 @@ import { suggestionBody } from '../../../rules/places.js';
 import { fieldsOf } from '../../http/errors.js';
 import { spend } from '../../platform/allowances.js';
 import { sql } from '../../platform/database/index.js';
-import { invalid } from '../../platform/errors.js';
+import { found, invalid } from '../../platform/errors.js';
+import { audit } from '../moderation/audit.js';
 import { countryAt, timeZoneAt } from './geography.js';
 
 /** A country that is given wins, because the borders that we look up are simplified. */
@@ -12,7 +13,8 @@ function locate({ lat, lng, countryCode }) {
   return { countryCode: country, timeZone: timeZoneAt({ lat, lng }) };
 }
 
-async function publishPlace({ db, clock }, body) {
+async function publishPlace(context, moderator, body) {
+  const { db, clock } = context;
   const { name, type, description = '', lat, lng, confirmed = true } = body;
   const { countryCode, timeZone } = locate(body);
   const { id } = await db.row(sql`
@@ -20,6 +22,7 @@ async function publishPlace({ db, clock }, body) {
     values (${name}, ${type}, ${description}, ${lat}, ${lng}, ${countryCode}, ${timeZone}, ${confirmed}, 'published',
       ${clock.now()})
     returning id`);
+  await audit(context, moderator.id, 'place_created', { subjectId: id });
   return id;
 }
 
@@ -38,5 +41,32 @@ async function suggestPlace(context, viewer, body) {
 
 export const addPlace = (context, viewer, body) =>
   viewer.role === 'moderator' && body.lat !== undefined
-    ? publishPlace(context, body)
+    ? context.transaction((context) => publishPlace(context, viewer, body))
     : suggestPlace(context, viewer, body);
+
+export function editPlace(context, moderator, placeId, changes) {
+  return context.transaction(async (context) => {
+    const { db } = context;
+    const place = found(
+      await db.row(sql`select * from places where id = ${placeId} and status <> 'removed' for no key update`),
+    );
+    const moved = changes.lat !== undefined && (changes.lat !== place.lat || changes.lng !== place.lng);
+    const next = { ...place, ...changes, ...(moved && locate(changes)) };
+    await db.rows(sql`
+      update places set name = ${next.name}, type = ${next.type}, description = ${next.description}, lat = ${next.lat},
+        lng = ${next.lng}, country_code = ${next.countryCode}, time_zone = ${next.timeZone}, confirmed = ${next.confirmed}
+      where id = ${placeId}`);
+    await audit(context, moderator.id, 'place_edited', { subjectId: placeId });
+  });
+}
+
+export const setRemoved = ({ db }, placeId, removed) =>
+  db.row(sql`
+    update places set status = ${removed ? 'removed' : 'published'} where id = ${placeId} and status <> 'pending'
+    returning id`);
+
+export const removePlace = (context, moderator, placeId) =>
+  context.transaction(async (context) => {
+    found(await setRemoved(context, placeId, true));
+    await audit(context, moderator.id, 'place_removed', { subjectId: placeId });
+  });

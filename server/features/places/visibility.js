@@ -11,7 +11,15 @@ export const pictureIsShown = (media) => sql`(
     select from members offerer
     where offerer.id = picture.offered_by and ${canSee('offerer')} and ${notReported(`${media}.subject_id`)})))`;
 
-export const pictureIsLive = (media) => raw(`(${media}.moderation <> 'removed' and ${media}.erase_after is null)`);
+/** A gallery is for all members and has no nudity cover, so only pictures of such posts belong in it. */
+export const isOfOpenPost = (media, placeId) => sql`exists (
+  select from posts offered where offered.id = ${raw(media)}.subject_id and offered.place_id = ${placeId}
+    and offered.audience = 'members' and not offered.nudity and not offered.withheld
+    and offered.deleted_at is null and offered.expires_at is null)`;
+
+export const pictureIsLive = (media) => sql`(
+  ${raw(media)}.moderation <> 'removed' and ${raw(media)}.erase_after is null
+  and (picture.offered_by is null or ${isOfOpenPost(media, sql`picture.place_id`)}))`;
 
 export async function requirePlace({ db }, viewer, placeId) {
   return found(
