@@ -15,7 +15,7 @@ const FAMILIES = [
 
 const DESTINATIONS = {
   user: ({ subjectId }) => ['Member', { memberId: subjectId }],
-  request: () => ['Home', { screen: 'Chats' }],
+  request: () => ['Home', { screen: 'Chats', params: { segment: 'requests' } }],
   conversation: ({ subjectId }) => ['Conversation', { conversationId: subjectId }],
   post: ({ subjectId }) => ['Post', { postId: subjectId }],
   comment: ({ detail }) => ['Post', { postId: detail.postId }],

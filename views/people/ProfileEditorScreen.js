@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { UsernameField } from '../../components/account/UsernameField';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormChoiceChips } from '../../components/Chips';
+import { FacePhotoField } from '../../components/media/FacePhotoField';
 import { PinnedBar } from '../../components/PinnedBar';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -13,7 +15,7 @@ import { BIO_MAX, EXPERIENCES } from '../../rules/profile';
 
 export function ProfileEditorScreen() {
   const { t } = useTranslation('people');
-  const { form, profile } = useProfileEditor();
+  const { form, profile, photoUrl, choosePhoto } = useProfileEditor();
   const experiences = [
     ...EXPERIENCES.map((value) => ({ value, label: t(`experiences.${value}`) })),
     { value: null, label: t('editor.noExperience') },
@@ -23,20 +25,16 @@ export function ProfileEditorScreen() {
     <Screen title={t('own.edit')}>
       <ScrollBody>
         <Card>
-          <AppText centred variant="caption" tone="faint">
-            {t('editor.photoReview')}
-          </AppText>
+          <FacePhotoField
+            value={photoUrl}
+            onChange={choosePhoto}
+            error={form.formState.errors.photoId?.message}
+            hint={t('editor.photoReview')}
+          />
         </Card>
         <Card gap="lg">
           <FormTextField form={form} name="displayName" label={t('editor.displayName')} autoCapitalize="words" />
-          <FormTextField
-            form={form}
-            name="username"
-            label={t('editor.username')}
-            hint={t('editor.usernameHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <UsernameField form={form} />
           <FormTextField form={form} name="bio" label={t('editor.bio')} multiline limit={BIO_MAX} />
           <FormChoiceChips form={form} name="experience" label={t('editor.experience')} options={experiences} />
           <AppText variant="caption" tone="faint">

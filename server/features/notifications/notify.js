@@ -33,7 +33,9 @@ export async function notify(context, { recipientIds, actorId = null, kind, subj
   if (added.length === 0) return;
 
   if (thread) await trimThread(context, recipientIds, thread);
-  for (const { recipientId, ...entry } of await readEntries(context, sql`notice.id = any (${added}::uuid[])`)) {
+  // The subquery hides the ids from the planner, which then plans this large query once rather than each time.
+  const justAdded = sql`notice.id = any ((select ${added}::uuid[])::uuid[])`;
+  for (const { recipientId, ...entry } of await readEntries(context, justAdded)) {
     context.live.send([recipientId], 'notification.new', entry);
   }
 }
