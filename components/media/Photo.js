@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 
+import { useRetryWhenOnline } from '../../hooks/media/useRetryWhenOnline';
 import { useMediaSource } from '../../hooks/useMediaSource';
 
 /** `url` is a media path on our server or a local file; `size` is `thumb`, `small` or, when left out, full. */
-export function Photo({ url, size, label, placeholder, contentFit = 'cover', ...props }) {
+export function Photo({ url, size, label, placeholder, contentFit = 'cover', onError, ...props }) {
   const blurred = useMemo(() => (placeholder ? { uri: placeholder } : undefined), [placeholder]);
+  const { attempt, noteFailure } = useRetryWhenOnline();
   return (
     <Image
+      key={attempt}
       source={useMediaSource(url, size)}
       recyclingKey={url}
       accessible={Boolean(label)}
@@ -17,6 +20,10 @@ export function Photo({ url, size, label, placeholder, contentFit = 'cover', ...
       placeholderContentFit={contentFit}
       transition={blurred && 150}
       draggable={false}
+      onError={(error) => {
+        noteFailure();
+        onError?.(error);
+      }}
       {...props}
     />
   );

@@ -32,11 +32,11 @@ export function Stage({ title, onClose, onLayout, footer, children }) {
   );
 }
 
-/** A `Stage` above everything, sheets included. */
+/** A `Stage` above everything, sheets included. Not animated: iOS shows no modal while another is still leaving. */
 export function StageModal(props) {
   const styles = useStyles();
   return (
-    <Modal statusBarTranslucent animationType="fade" aria-label={props.title} onRequestClose={props.onClose}>
+    <Modal statusBarTranslucent aria-label={props.title} onRequestClose={props.onClose}>
       <GestureHandlerRootView style={styles.stage}>
         <Stage {...props} />
       </GestureHandlerRootView>
