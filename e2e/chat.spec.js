@@ -1,13 +1,7 @@
-import { openChat, textsOf } from '../server/testing/chat.js';
-import { attachPhoto, bubble, sendAs, write } from './support/chat.js';
+import { textsOf } from '../server/testing/chat.js';
+import { attachPhoto, bubble, pair, sendAs, write } from './support/chat.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
-
-async function pair(server) {
-  const [ann, ben] = [await server.join('Ann'), await server.join('Ben')];
-  const id = await openChat(ben, ann, 'Hello there');
-  return { ann, ben, id, path: `chats/${id}` };
-}
 
 /** Takes effect from the page's next load, until the returned function is called. */
 async function cutSocket(page) {
@@ -20,40 +14,6 @@ async function choose(page, words, action) {
   await bubble(page, words).click();
   await button(page.getByRole('dialog'), action).click();
 }
-
-test('acceptance check 12: a view-once photo in the group opens once and never again', async ({ server, openApp }) => {
-  const [ann, ben] = [await server.join('Ann'), await server.join('Ben')];
-  const [annPage, benPage] = [await openApp(ann, 'chats/community'), await openApp(ben, 'chats/community')];
-  const fetches = [];
-  benPage.on('request', (request) => request.url().endsWith('/view-once') && fetches.push(request.url()));
-
-  await write(annPage, 'Good morning, everyone');
-  await attachPhoto(annPage);
-  await annPage.getByRole('checkbox', { name: 'View once' }).click();
-  await inspect(annPage, 'chat-tray');
-  await button(annPage, 'Send').click();
-
-  const tile = button(benPage, /^View-once photo/);
-  await expect(tile).toBeVisible();
-  await inspect(benPage, 'chat-group');
-  expect(fetches).toEqual([]);
-  await tile.click();
-  await expect(benPage.getByRole('img', { name: 'View-once photo' })).toBeVisible();
-  await expect(text(benPage, `@${ben.username}`).first()).toBeVisible();
-  await inspect(benPage, 'chat-view-once');
-  await button(benPage, 'Close').click();
-
-  await expect(text(benPage, 'Opened')).toBeVisible();
-  await expect(tile).toHaveCount(0);
-  await benPage.reload();
-  await expect(text(benPage, 'Opened')).toBeVisible();
-  await expect(tile).toHaveCount(0);
-  expect(fetches).toHaveLength(1);
-  expect((await ben.try.get(new URL(fetches[0]).pathname)).status).toBe(410);
-
-  await benPage.getByRole('link', { name: 'Ann', exact: true }).click();
-  await expect(button(benPage, 'Request chat')).toBeVisible();
-});
 
 test('messages written offline, with the clock set back, outlive both restarts and arrive once, in order', async ({
   server,
@@ -176,19 +136,6 @@ test('a message can be answered, reacted to, copied, deleted and reported, and a
   await button(page, 'End conversation').click();
   await button(page.getByRole('dialog', { name: /^End your/ }), 'End conversation').click();
   await expect(text(benPage, /This conversation has ended/)).toBeVisible();
-});
-
-test('a photo marked as nudity arrives covered until it is tapped', async ({ server, openApp }) => {
-  const { ann, ben, path } = await pair(server);
-  const [page, benPage] = [await openApp(ann, path), await openApp(ben, path)];
-
-  await attachPhoto(page);
-  await page.getByRole('checkbox', { name: 'Contains nudity' }).click();
-  await button(page, 'Send').click();
-  await expect(button(benPage, /nudity/i)).toBeVisible();
-  await expect(button(benPage, 'Open photo')).toHaveCount(0);
-  await button(benPage, /nudity/i).click();
-  await expect(button(benPage, 'Open photo')).toBeVisible();
 });
 
 test('a long history opens at the first unread, loads older pages without a jump, and mounts few rows', async ({

@@ -1,4 +1,4 @@
-import { say } from '../../server/testing/chat.js';
+import { openChat, say } from '../../server/testing/chat.js';
 import { plainPhoto } from '../../server/testing/pictures.js';
 import { button, field } from './fixtures.js';
 
@@ -22,8 +22,19 @@ export const bubble = (page, words, status = '') =>
 
 export async function attachPhoto(page) {
   const buffer = await plainPhoto({ width: 800, height: 600 });
+  await attach(page, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function attach(page, file) {
   await button(page, 'Attach').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, /^Choose a photo/).click();
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await (await chooser).setFiles(file);
+}
+
+/** Ann and Ben, with an open conversation that Ben began. */
+export async function pair(server) {
+  const [ann, ben] = [await server.join('Ann'), await server.join('Ben')];
+  const id = await openChat(ben, ann, 'Hello there');
+  return { ann, ben, id, path: `chats/${id}` };
 }
