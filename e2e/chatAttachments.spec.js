@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { drawClip } from '../scripts/demo/drawings.js';
 import { say } from '../server/testing/chat.js';
 import { preparePlans } from '../server/testing/plans.js';
@@ -76,7 +78,7 @@ test('a photo marked as nudity arrives covered until it is tapped', async ({ ser
   await expect(button(benPage, 'Open photo')).toBeVisible();
 });
 
-test('a GIF is found by a keyword and sent', async ({ server, openApp }) => {
+test("a GIF is found by a keyword, and a member's own GIF still moves", async ({ server, openApp }) => {
   const { ann, ben, path } = await pair(server);
   const [page, benPage] = [await openApp(ann, path), await openApp(ben, path)];
   const [gif] = (await ann.get('/gifs?q=sun')).items;
@@ -86,6 +88,12 @@ test('a GIF is found by a keyword and sent', async ({ server, openApp }) => {
   await button(page, new RegExp(gif.title)).first().click();
   await expect(benPage.getByRole('img', { name: gif.title })).toBeInViewport();
   await inspect(benPage, 'chat-pictures');
+
+  await attach(page, { name: 'own.gif', mimeType: 'image/gif', buffer: await ann.get(gif.url) });
+  const shown = benPage.waitForRequest(/\/media\/.*size=small/);
+  await button(page, 'Send').click();
+  const served = await ben.get((await shown).url().replace(server.url, ''));
+  expect((await sharp(served).metadata()).pages).toBeGreaterThan(1);
 });
 
 test("a shared plan arrives as its card, and a plan's chat closes on leaving", async ({ server, openApp }) => {

@@ -36,6 +36,7 @@ async function write(text) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   stop = ChatService.start();
   server.open();
 });
