@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ContactButtons } from '../../components/chat/ContactButtons';
+import { MemberPosts } from '../../components/feed/MemberPosts';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { HeroBar } from '../../components/people/HeroBar';
 import { MemberAbout } from '../../components/people/MemberAbout';
@@ -51,7 +52,7 @@ function OtherMember({ memberId }) {
       <HeroBar>
         <MemberSafetyMenu member={member} />
       </HeroBar>
-      <ScrollBody>{header}</ScrollBody>
+      <MemberPosts memberId={member.id} header={header} />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MemberPosts } from '../../components/feed/MemberPosts';
 import { StandingCard } from '../../components/moderation/StandingCard';
 import { OwnProfileCard } from '../../components/people/OwnProfileCard';
 import { PhotoReviewBanner } from '../../components/people/PhotoReviewBanner';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { LinksCard } from '../../components/settings/LinksCard';
 import { useOwnProfile } from '../../hooks/people/useMember';
 
@@ -40,7 +40,7 @@ export function MyProfileScreen() {
 
   return (
     <Screen sky title={t('myProfile')} actions={settings}>
-      <ScrollBody>{header}</ScrollBody>
+      <MemberPosts memberId={profile.id} header={header} />
     </Screen>
   );
 }
