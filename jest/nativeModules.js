@@ -28,3 +28,10 @@ jest.mock('expo-video', () => {
   const createPlayer = () => ({ play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) });
   return { VideoView: 'VideoView', useVideoPlayer: (source) => useState(() => ({ ...createPlayer(), source }))[0] };
 });
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  PROVIDER_GOOGLE: 'google',
+}));

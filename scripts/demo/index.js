@@ -7,16 +7,12 @@ import { ROOT } from '../run.js';
 import { seedChat } from './chat.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
 import { seedPeople } from './people.js';
+import { seedPlaces } from './places.js';
 
 const DATA_DIR = path.join(ROOT, '.data/demo');
 const SEEDED = path.join(DATA_DIR, 'seeded');
 
-const SEEDS = [
-  seedMembers,
-  // places, people, chat, plans, feed, moderation
-  seedPeople,
-  seedChat,
-];
+const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat];
 
 /** Fills `server` with fictional members and what they did, all through the API. */
 export async function seedDemo(server) {

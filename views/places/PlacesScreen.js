@@ -1,8 +1,62 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TabScreen } from '../../components/TabScreen';
+import { Banner } from '../../components/Banner';
+import { EmptyCard } from '../../components/EmptyCard';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { MemberShortcuts } from '../../components/people/MemberShortcuts';
+import { PlacePager } from '../../components/places/PlacePager';
+import { ScopeChip } from '../../components/places/ScopeChip';
+import { QueryStatus } from '../../components/QueryStatus';
+import { Row, Stack } from '../../components/Stack';
+import { size, space } from '../../constants/theme';
+import { usePlaceFeed } from '../../hooks/places/usePlaceFeed';
 
-export function PlacesScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.places')} />;
+export function PlacesScreen({ navigation }) {
+  const { t } = useTranslation('places');
+  const { top } = useSafeAreaInsets();
+  const { all, places, query, scope, choose, position, enable, needsLocation } = usePlaceFeed();
+  const suggest = () => navigation.navigate('SuggestPlace', { countryCode: scope.length === 2 ? scope : undefined });
+
+  return (
+    <Stack grow>
+      {places?.length > 0 && <PlacePager key={scope} places={places} position={position} />}
+      <View style={[styles.overlay, { paddingTop: top + space.md }]}>
+        <Row style={styles.inset}>
+          <Stack grow style={styles.through}>
+            <ScopeChip scope={scope} places={all} onChoose={choose} />
+          </Stack>
+          <MemberShortcuts kind="onPhoto" />
+        </Row>
+        <OfflineBanner />
+        <Stack style={[styles.inset, styles.notices]}>
+          {needsLocation && (
+            <Banner
+              icon="navigate-outline"
+              title={t('location.bannerTitle')}
+              body={t('location.bannerBody')}
+              action={{ label: t('location.enable'), onPress: enable }}
+            />
+          )}
+          {!places && <QueryStatus query={query} />}
+          {places?.length === 0 && (
+            <EmptyCard
+              icon="map-outline"
+              title={t('empty.title')}
+              body={t('empty.body')}
+              action={{ label: t('suggest.title'), onPress: suggest }}
+            />
+          )}
+        </Stack>
+      </View>
+    </Stack>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: { width: '100%', maxWidth: size.column, alignSelf: 'center', pointerEvents: 'box-none' },
+  through: { pointerEvents: 'box-none' },
+  inset: { paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
+  notices: { paddingTop: space.md },
+});

@@ -1,0 +1,1 @@
+export { MapPlaceholder as PlaceMap } from './MapPlaceholder';
