@@ -11,7 +11,7 @@ export function useSchemaForm(schema, defaultValues, save) {
 
   async function trySaving(values) {
     try {
-      await save(values);
+      await save(values, form);
     } catch (error) {
       const faults = Object.entries(error.fields ?? {}).filter(([field]) => field in defaultValues);
       for (const [field, message] of faults) form.setError(field, { message }, { shouldFocus: true });

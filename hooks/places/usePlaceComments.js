@@ -14,15 +14,14 @@ const BLANK = { rating: null, text: '' };
 /** With stars it is the member's one rating; without, one more comment. */
 export function usePlaceCommentForm(placeId) {
   const [clientId, setClientId] = useState(randomUUID);
-  const form = useSchemaForm(placeCommentForm, BLANK, async ({ rating, text }) => {
+  return useSchemaForm(placeCommentForm, BLANK, async ({ rating, text }, { reset }) => {
     await (rating
       ? api.put(`/places/${placeId}/rating`, { rating, text })
       : api.post(`/places/${placeId}/comments`, { clientId, text }));
     setClientId(randomUUID());
-    form.reset(BLANK);
+    reset(BLANK);
     refresh('places');
   });
-  return form;
 }
 
 export function useDeletePlaceComment() {

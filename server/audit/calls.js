@@ -63,6 +63,7 @@ function fieldValues(community) {
       ['identityToken', 'nonce', 'authorizationCode', 'version', 'gifId'].map((field) => [field, ['abc']]),
     ),
     ...Object.fromEntries(['weekend', 'newcomerFriendly', 'friendsGoing'].map((field) => [field, [true]])),
+    alsoBlock: [false],
     q: ['secret', '@secret_handle', '%%'],
     targetId: [post.id, innerPost.id, secret.id, direct.id],
     repostOfId: [post.id, innerPost.id],
@@ -97,7 +98,11 @@ function fieldValues(community) {
 
 function valuesFor(name, schema, known) {
   const { enum: choices, const: only, type, minimum } = schema.anyOf?.[0] ?? schema;
-  const values = choices ?? known[name] ?? { boolean: [only ?? true], integer: [Math.max(minimum, 0)] }[type];
+  // Such a report would hide its target from everyone, and later refusals would prove nothing.
+  const values =
+    choices?.filter((choice) => choice !== 'minor') ??
+    known[name] ??
+    { boolean: [only ?? true], integer: [Math.max(minimum, 0)] }[type];
   if (!values) throw new Error(`The audit does not know what "${name}" holds. Add it to fieldValues.`);
   return values;
 }
@@ -158,6 +163,6 @@ export async function listRoutes(community) {
     }),
   );
   const turn = ({ name, changesStanding }) =>
-    changesStanding ? 3 : name.startsWith('DELETE') ? 2 : name.startsWith('GET') ? 0 : 1;
+    changesStanding ? 3 : name.startsWith('DELETE') || name === 'POST /reports' ? 2 : name.startsWith('GET') ? 0 : 1;
   return routes.sort((one, other) => turn(one) - turn(other));
 }
