@@ -85,6 +85,8 @@ export const plansQuery = pageQuery.extend({
 
 export const hasEnded = (plan, now) => new Date(plan.endsAt) <= now;
 export const isOver = (plan, now) => plan.cancelled || hasEnded(plan, now);
+/** An invitation is the hosts' approval, given beforehand. */
+export const mustAsk = (plan) => plan.needsApproval && !plan.invitation;
 /** Hosts and confirmed attendees: those who get the meeting point and the group chat. */
 export const isConfirmed = (status) => status === 'going' || status === 'host';
 
@@ -122,7 +124,8 @@ export function repeatTimes(plan, timeZone, date, now) {
 }
 
 const wallReading = z.object({ date: calendarDate(), time: z.iso.time({ precision: -1 }) });
-const typedReading = z.custom((value) => wallReading.safeParse(value).success, 'Choose a date and a time.');
+export const isWholeReading = (value) => wallReading.safeParse(value).success;
+const typedReading = z.custom(isWholeReading, 'Choose a date and a time.');
 
 /** The form, whose times are readings of the place's clocks. It gives a `planBody`; `current` is the plan being edited. */
 export const planForm = (current) =>

@@ -1,6 +1,7 @@
 import { keepAreaFresh } from './nearbyArea';
 import { startChat } from './chat/startChat';
 import { PostOutbox } from './feed/PostOutbox';
+import { watchOwnPlans } from './plans/ownPlans';
 import { SocketService } from './SocketService';
 import { watchNotifications } from './watchNotifications';
 
@@ -10,6 +11,7 @@ export const memberServices = [
   keepAreaFresh,
   startChat,
   PostOutbox.start,
+  watchOwnPlans,
   // The socket comes last, so that the others hear it open.
   SocketService.start,
 ];

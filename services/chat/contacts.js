@@ -10,4 +10,4 @@ export async function refetchAfresh(...names) {
 
 /** Refetches whatever shows a request, a friendship or a conversation's state. */
 export const refreshContacts = () =>
-  Promise.all([refetchAfresh('requests', 'friends', 'conversations', 'member'), refresh('conversation')]);
+  Promise.all([refetchAfresh('requests', 'friends', 'conversations', 'member', 'plans'), refresh('conversation')]);

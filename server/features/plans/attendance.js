@@ -1,4 +1,4 @@
-import { isOver } from '../../../rules/plans.js';
+import { isOver, mustAsk } from '../../../rules/plans.js';
 import { sql } from '../../platform/database/index.js';
 import { conflict, forbidden, found, notFound } from '../../platform/errors.js';
 import { hidesFrom, joinViewer } from '../members/visibility.js';
@@ -44,8 +44,7 @@ export const joinPlan = (context, viewer, planId, { note = '', unlisted = false 
     await requireShownToHosts(context, viewer, plan);
     if (isFull && !mayWait) throw refuseAsFull();
 
-    // An invitation is the hosts' approval, given beforehand.
-    const status = plan.needsApproval && !plan.invitation ? 'requested' : 'waiting';
+    const status = mustAsk(plan) ? 'requested' : 'waiting';
     await context.db.rows(sql`
       insert into plan_members as seat (plan_id, member_id, status, note, unlisted)
       values (${planId}, ${viewer.id}, ${status}, ${note}, ${unlisted})

@@ -1,0 +1,32 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { PlaceArt } from '../places/PlaceArt';
+
+const HEIGHT = 190;
+const OVERLAP = 44;
+
+/** The place's drawing, fading into the page. What follows it overlaps it. */
+export function PlanHero({ place }) {
+  const { gradients } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.hero, { height: HEIGHT + top }]}>
+      <PlaceArt type={place.type} seed={place.id} style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={gradients.intoPage} style={styles.fade} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    marginTop: -space.gutter,
+    marginHorizontal: -space.gutter,
+    marginBottom: -OVERLAP - space.lg,
+  },
+  fade: { height: 72 },
+});
