@@ -155,6 +155,32 @@ test('a clip plays in the viewer with no token in any address', async ({ server,
   await inspect(page, 'viewer-clip');
 });
 
+test('a post’s photos swipe without opening, and a tap opens the viewer there', async ({ server, openApp }) => {
+  const ana = await server.join('Ana');
+  const mediaIds = [];
+  for (const seed of [1, 2, 3]) mediaIds.push((await ana.upload(await drawLandscape(seed))).id);
+  const post = await ana.post('/posts', { clientId: 'three', text: 'Three days away', mediaIds });
+  const page = await openApp(await server.join('Ben'), `posts/${post.id}`);
+
+  const { y, height } = await button(page, 'Open: Photo 1 of 3').boundingBox();
+  await drag(page, [290, y + height / 4], [-230, 0]);
+  await expect(button(page, 'Previous picture')).toBeVisible();
+  await inspect(page, 'carousel');
+  await button(page, 'Open: Photo 2 of 3').tap();
+  await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible();
+  await button(page, 'Next picture').click();
+  await expect(page.getByRole('heading', { name: 'Photo 3 of 3' })).toBeVisible();
+  await inspect(page, 'viewer');
+
+  const photo = page.getByRole('img', { name: 'Photo 3 of 3' }).last();
+  await page.mouse.dblclick(195, 420, { delay: 30 });
+  await expect.poll(async () => Math.round((await photo.boundingBox()).width)).toBe(975);
+  await drag(page, [100, 420], [200, 0]);
+  await expect(page.getByRole('heading', { name: 'Photo 3 of 3' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(text(page, 'Three days away')).toBeVisible();
+});
+
 test('a photo that failed to load says so, and comes back with the connection', async ({ server, openApp }) => {
   const { ana, ben, id } = await chattingPair(server);
   await say(ana.socket, id, { mediaId: (await ana.upload(await drawLandscape(2))).id });

@@ -24,9 +24,6 @@ export function FaceCropper({ local, busy, error, onConfirm, onCancel }) {
   const frame = { width: side, height: side };
   const content = scaleTo(local, frame, Math.max);
   const { gesture, style, zoomBy, readView } = usePanAndZoom({ frame, content });
-  // A ring this thick shades everything outside the circle.
-  const shade = Math.max(window.width, window.height);
-  const ring = side + 2 * shade;
 
   function confirm() {
     const { left, top, zoom } = readView();
@@ -53,9 +50,6 @@ export function FaceCropper({ local, busy, error, onConfirm, onCancel }) {
           <Animated.View style={[styles.layer, content, style]}>
             <LocalPreview local={local} label={t('face.picked')} style={content} />
           </Animated.View>
-          <View
-            style={[styles.layer, styles.shade, { width: ring, height: ring, borderRadius: ring, borderWidth: shade }]}
-          />
           <View style={[styles.layer, styles.rim, frame, { borderRadius: side }]} />
         </View>
       </GestureDetector>
@@ -66,7 +60,7 @@ export function FaceCropper({ local, busy, error, onConfirm, onCancel }) {
 const useStyles = themedStyles(({ colors }) => ({
   surface: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   layer: { position: 'absolute', pointerEvents: 'none' },
-  shade: { borderColor: colors.photoButton },
-  rim: { borderWidth: 2, borderColor: colors.onPhoto },
+  // The shadow dims everything outside the circle.
+  rim: { borderWidth: 2, borderColor: colors.onPhoto, boxShadow: `0 0 0 1000px ${colors.photoButton}` },
   hint: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { radius, space } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
 import { PagedList } from '../PagedList';
 import { Touchable } from '../Touchable';
 import { Photo } from './Photo';
@@ -9,6 +9,7 @@ import { Photo } from './Photo';
 /** The results of `useGifSearch`. `labelOf` says what tapping a GIF does. */
 export function GifGrid({ query, labelOf, onPress, ...list }) {
   const { t } = useTranslation('media');
+  const styles = useStyles();
   return (
     <PagedList
       query={query}
@@ -25,7 +26,7 @@ export function GifGrid({ query, labelOf, onPress, ...list }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   cell: { padding: space.xs },
-  gif: { aspectRatio: 1, borderRadius: radius.md },
-});
+  gif: { aspectRatio: 1, borderRadius: radius.md, backgroundColor: colors.well },
+}));

@@ -8,6 +8,17 @@ import { useCameraStore } from '../../stores/media/cameraStore';
 // What `videoQuality="1080p"` records in a portrait app.
 const CLIP_SIZE = { width: 1080, height: 1920 };
 
+// A browser reports its camera ready a moment before the first frame.
+async function takePicture(view, triesLeft = 30) {
+  try {
+    return await view.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+  } catch (error) {
+    if (error.code !== 'ERR_CAMERA_NOT_READY' || triesLeft === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return takePicture(view, triesLeft - 1);
+  }
+}
+
 export const useCameraRequest = () => useCameraStore((state) => state.request);
 
 /** `status` is `asking`, `refused`, `failed`, `starting`, `ready`, `taking` or `recording`. */
@@ -29,7 +40,7 @@ export function useCamera(camera, { kinds, front }) {
   }, [kind]);
 
   async function takePhoto() {
-    const { uri, width, height } = await camera.current.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+    const { uri, width, height } = await takePicture(camera.current);
     return { uri, width, height, kind, durationSec: null, mimeType: 'image/jpeg' };
   }
 

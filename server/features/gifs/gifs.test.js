@@ -36,7 +36,7 @@ test('every GIF has its artwork, and every motion moves', async () => {
 
   for (const id of new Map(CATALOGUE.map(({ motion, id }) => [motion, id])).values()) {
     const { format, width, height, pages, loop } = await sharp(await ana.get(`/gifs/${id}`)).metadata();
-    assert.deepEqual([format, width, height, pages, loop], ['gif', 200, 200, 20, 0]);
+    assert.deepEqual([format, width, height, pages, loop], ['webp', 200, 200, 20, 0]);
   }
 });
 

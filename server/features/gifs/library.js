@@ -58,7 +58,7 @@ export async function sendGif(context, request, reply) {
   }
   const gif = await drawBuiltIn(entry);
   // These are the same for everyone and say nothing of anyone, so a device may keep them.
-  return reply.type('image/gif').header('cache-control', 'private, max-age=604800').send(gif);
+  return reply.type('image/webp').header('cache-control', 'private, max-age=604800').send(gif);
 }
 
 export function addGif(context, viewer, { mediaId, title, keywords }) {

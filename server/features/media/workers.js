@@ -12,6 +12,8 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: os.availableParallelism() >= 6 ? 2 : 1,
   idleTimeout: 60_000,
+  // Otherwise a job that finds every worker busy goes to the back of the queue.
+  stricterFIFO: true,
 });
 
 /** Runs the default export of a module off the event loop, in turn with other picture work. */
