@@ -5,12 +5,14 @@ import { areFriends, canSee, joinViewer } from '../members/visibility.js';
 import { selectPosts, toPost } from './card.js';
 import { canOpenPost, showsMember } from './visibility.js';
 
+// Times are given as sub-selects. That hides them from the planner, which would otherwise plan anew on every call.
+
 const AFTER_EVERYTHING = ['infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff'];
 
 /** The key below which a newest-first page starts. */
 export function startOf(cursor) {
   const [time, id] = readCursor(cursor) ?? AFTER_EVERYTHING;
-  return sql`(${time}::timestamptz, ${id}::uuid)`;
+  return sql`((select ${time}::timestamptz), ${id}::uuid)`;
 }
 
 // A limit that is only a parameter is costed as a tenth of the table, and the query is then planned anew on every
@@ -90,7 +92,7 @@ export async function readStories({ db, clock }, viewer, { scope, cursor, limit 
   const byFriend = showsMember('post.author_id', sql`(person.id = viewer.id or ${areFriends('viewer', 'person')})`);
   const source = sql`
     select post.* from posts post ${joinViewer(viewer.id)}
-    where post.expires_at > ${now} and (post.expires_at, post.id) < ${startOf(cursor)}
+    where post.expires_at > (select ${now}::timestamptz) and (post.expires_at, post.id) < ${startOf(cursor)}
       and ${scope === 'friends' ? byFriend : sql`true`} and ${canOpenPost(now)} ${order}`;
   const rows = await db.rows(sql`${selectPosts(viewer, now, firstRows(source, limit + 1), STORY_COLUMNS)} ${order}`);
   return toPage(rows.map(toPost), limit, (story) => [story.expiresAt, story.id]);
