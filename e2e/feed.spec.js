@@ -1,4 +1,5 @@
 import { befriend, commentOn, readAll, share, uploadPhoto } from '../server/features/feed/testing.js';
+import { drawClip } from '../scripts/demo/drawings.js';
 import { plainPhoto } from '../server/testing/pictures.js';
 import { button, expect, field, openTab, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
@@ -244,4 +245,38 @@ test('a story closes with a swipe down', async ({ server, openApp }) => {
   await page.mouse.move(60, 480, { steps: 8 });
   await page.mouse.up();
   await expect(button(page, 'Ana’s story, seen')).toBeVisible();
+});
+
+test('a video plays, muted, only while it is on screen in the focused tab', async ({ server, openApp }) => {
+  const ana = await server.join('Ana');
+  for (let count = 0; count < 12; count++) await share(ana, { text: `Older ${count}` });
+  await share(ana, { text: 'Waves', mediaIds: [(await ana.upload(await drawClip('waves'))).id] });
+  const page = await openApp(ana, 'feed');
+  const mutedOfPlaying = () =>
+    page.locator('video').evaluateAll((videos) => videos.filter((video) => !video.paused).map((video) => video.muted));
+  await expect.poll(mutedOfPlaying).toEqual([true]);
+
+  await openTab(page, 'People');
+  await expect.poll(mutedOfPlaying).toEqual([]);
+  await openTab(page, 'Feed');
+  await expect.poll(mutedOfPlaying).toEqual([true]);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 900);
+  await expect.poll(mutedOfPlaying).toEqual([]);
+});
+
+test('a refused post stays in view, with its reason, until it is deleted', async ({ server, openApp }) => {
+  const [ana, ben] = [await server.join('Ana'), await server.join('Ben')];
+  const post = await share(ana);
+  const page = await openApp(ben, 'feed');
+  await button(page, 'Repost').click();
+  await field(page, 'Note (optional)').fill('Too late');
+  await ana.patch(`/posts/${post.id}`, { allowReposts: false });
+  await button(sheet(page, 'Repost'), 'Repost').click();
+  await expect(text(page, 'Not sent. This cannot be reposted.')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeEnabled();
+
+  await button(page, 'Delete').click();
+  await button(sheet(page, 'Delete this unsent post?'), 'Delete').click();
+  await expect(text(page, 'Too late')).toBeHidden();
 });

@@ -27,7 +27,10 @@ const actions = {
 
   /** Asks first, and resolves to whether the post is gone. */
   async remove(post) {
-    const question = { title: t(post.isStory ? 'feed:delete.story' : 'feed:delete.post'), body: t('feed:delete.body') };
+    const question = {
+      title: t(post.isStory ? 'feed:deleting.story' : 'feed:deleting.post'),
+      body: t('feed:deleting.body'),
+    };
     if (!(await confirm({ ...question, icon: 'trash-outline', confirmLabel: t('delete'), destructive: true }))) {
       return false;
     }

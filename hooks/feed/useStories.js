@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { api } from '../../services/ApiService';
-import { mapItems } from '../../services/feed/postCache';
+import { mapItems, refetchOvertaken } from '../../services/feed/postCache';
 import { queryClient } from '../../services/QueryService';
 import { useAccount } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
@@ -46,13 +46,19 @@ export function useStoryRings(scope) {
   return { query, rings };
 }
 
-function markSeen(storyId) {
+async function markSeen(storyId) {
   const setSeen = (seen) =>
     queryClient.setQueriesData({ queryKey: ['stories'] }, (data) =>
       mapItems(data, (stories) => stories.map((story) => (story.id === storyId ? { ...story, seen } : story))),
     );
   setSeen(true);
-  api.put(`/stories/${storyId}/view`).catch(() => setSeen(false));
+  setSeen(
+    await api.put(`/stories/${storyId}/view`).then(
+      () => true,
+      () => false,
+    ),
+  );
+  refetchOvertaken(['stories']);
 }
 
 const slidesOf = (ring) =>

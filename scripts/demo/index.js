@@ -5,6 +5,7 @@ import { startTestServer } from '../../server/testing/server.js';
 import { runLocally } from '../local.js';
 import { ROOT } from '../run.js';
 import { seedChat } from './chat.js';
+import { seedFeed } from './feed.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
 import { seedPeople } from './people.js';
 import { seedPlaces } from './places.js';

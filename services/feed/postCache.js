@@ -5,6 +5,9 @@ import { queryClient } from '../QueryService';
 export const mapItems = (data, change) =>
   data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })) };
 
+/** Call after a write: an answer already on its way was made without it, and would undo it on screen. */
+export const refetchOvertaken = (queryKey) => queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+
 /** Changes every cached copy of a post. */
 export function changePost(postId, change) {
   const apply = (post) => (post.id === postId ? { ...post, ...change(post) } : post);
@@ -39,7 +42,6 @@ export function addOwnPost(post) {
     queryClient.setQueriesData({ queryKey }, (data) =>
       mapItems(data, (posts, page) => [...(page === 0 ? [added] : []), ...posts.filter(({ id }) => id !== post.id)]),
     );
-    // An answer already on its way was made without this post.
-    queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+    refetchOvertaken(queryKey);
   }
 }

@@ -1,6 +1,6 @@
 import { api } from '../ApiService';
 import { showError } from '../ErrorService';
-import { changePost } from './postCache';
+import { changePost, refetchOvertaken } from './postCache';
 
 // The latest wish for each post that has a request in flight.
 const wishes = new Map();
@@ -35,4 +35,5 @@ export async function setReaction(post, kind) {
   }
   wishes.delete(post.id);
   changePost(post.id, () => reactionsOf(confirmed));
+  refetchOvertaken(['feed']);
 }

@@ -12,7 +12,5 @@ export const feed = {
   sweeps: [purgeOldContent],
   showsMedia: (now) => sql`media.subject_type in ('post', 'story') and media.moderation <> 'removed'
     and ${postIsVisible(sql`media.subject_id`, now)}`,
-  // A cached copy would outlive the story.
-  onDownload: (_context, _viewer, media) => (media.subjectType === 'story' ? { cache: false } : undefined),
   on: { unfriended: rememberFriendship, purged: eraseFilesOfMember },
 };
