@@ -40,6 +40,7 @@ test('a post with photos is composed over two visits, edited and deleted', async
   await expect(field(page, 'Your words')).toHaveValue('A calm morning');
 
   await button(page, 'Tag a place').click();
+  await page.getByRole('dialog').locator('input').fill('long du');
   await button(page, 'Long Dune').click();
   await page.getByRole('radio', { name: 'Friends' }).click();
   await inspect(page, 'composer');

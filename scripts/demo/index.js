@@ -13,7 +13,7 @@ import { seedPlaces } from './places.js';
 const DATA_DIR = path.join(ROOT, '.data/demo');
 const SEEDED = path.join(DATA_DIR, 'seeded');
 
-const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat];
+const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat, seedFeed];
 
 /** Fills `server` with fictional members and what they did, all through the API. */
 export async function seedDemo(server) {
