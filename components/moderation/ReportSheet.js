@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useReport } from '../../hooks/moderation/useReport';
@@ -28,6 +29,7 @@ function ReportForm({ targetType, targetId, member, onDone }) {
   const { t } = useTranslation('moderation');
   const { form, send } = useReport({ targetType, targetId }, onDone);
   const [noting, setNoting] = useState(false);
+  const note = useWatch({ control: form.control, name: 'note' });
 
   return (
     <>
@@ -35,8 +37,8 @@ function ReportForm({ targetType, targetId, member, onDone }) {
       {member && (
         <FormSwitchRow form={form} name="alsoBlock" label={t('report.alsoBlock', { name: member.displayName })} />
       )}
-      {noting ? (
-        <FormTextField form={form} name="note" multiline autoFocus label={t('report.note')} limit={NOTE_MAX} />
+      {noting || note ? (
+        <FormTextField form={form} name="note" multiline autoFocus={noting} label={t('report.note')} limit={NOTE_MAX} />
       ) : (
         <Button
           small

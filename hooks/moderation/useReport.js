@@ -5,19 +5,22 @@ import { api } from '../../services/ApiService';
 import { refreshEverything } from '../../services/QueryService';
 import { showToast } from '../../stores/overlayStore';
 import { useSchemaForm } from '../useSchemaForm';
+import { useKeptDraft } from './useKeptDraft';
+
+const formSchema = reportBody.omit({ targetType: true, targetId: true });
 
 /** The report form. `send(reason)` files it in one tap. */
 export function useReport({ targetType, targetId }, onDone) {
-  const form = useSchemaForm(
-    reportBody.omit({ targetType: true, targetId: true }),
-    { note: '', alsoBlock: false },
-    async (report) => {
-      await api.post('/reports', { ...report, targetType, targetId });
-      onDone(report);
-      showToast(t(report.alsoBlock ? 'moderation:report.sentAndBlocked' : 'moderation:report.sent'));
-      refreshEverything();
-    },
-  );
+  const form = useSchemaForm(formSchema, { note: '', alsoBlock: false }, file);
+  const dropDraft = useKeptDraft(form, 'note', targetId);
+
+  async function file(report) {
+    await api.post('/reports', { ...report, targetType, targetId });
+    dropDraft();
+    onDone(report);
+    showToast(t(report.alsoBlock ? 'moderation:report.sentAndBlocked' : 'moderation:report.sent'));
+    refreshEverything();
+  }
 
   function send(reason) {
     form.setValue('reason', reason);
