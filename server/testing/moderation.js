@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { plainPhoto } from './pictures.js';
 
 /** Every item of a paged list. */
@@ -38,3 +40,5 @@ export async function requestVerification(member, selfie) {
 }
 
 export const notificationKinds = async (member) => (await member.get('/notifications')).items.map(({ kind }) => kind);
+
+export const publish = (author, text, more) => author.post('/posts', { clientId: randomUUID(), text, ...more });
