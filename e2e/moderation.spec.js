@@ -20,8 +20,15 @@ async function openTool(page, name) {
   await button(sheet(page), name).click();
 }
 
-test('acceptance check 10: a reported post disappears for the reporter and waits in the queue', async ({ server, openApp }) => {
-  const [author, reporter, moderator] = [await server.join('Thistle'), await server.join('Robin'), await server.joinAsModerator()];
+test('acceptance check 10: a reported post disappears for the reporter and waits in the queue', async ({
+  server,
+  openApp,
+}) => {
+  const [author, reporter, moderator] = [
+    await server.join('Thistle'),
+    await server.join('Robin'),
+    await server.joinAsModerator(),
+  ];
   await publish(author, 'Cheap sun hats');
   const page = await openApp(reporter, 'feed');
   const openReport = async () => {
@@ -48,7 +55,9 @@ test('a moderator removes, restores and warns from reports, and the log shows it
   const moderator = await server.joinAsModerator();
   const { ana, ben, id } = await chattingPair(server, [{}, { displayName: LONG_NAME }]);
   const post = await publish(ana, 'At the lake', { mediaIds: [(await ana.upload(await plainPhoto())).id] });
-  await report(ana, 'message', (await say(ben.socket, id, 'Send me pictures')).id, 'harassment', { note: 'I said no.' });
+  await report(ana, 'message', (await say(ben.socket, id, 'Send me pictures')).id, 'harassment', {
+    note: 'I said no.',
+  });
   await report(ben, 'post', post.id, 'minor');
 
   const page = await openApp(moderator, 'moderation');
@@ -109,7 +118,9 @@ test('a posed selfie earns the Verified badge', async ({ server, openApp }) => {
   await button(own, 'Get my pose').click();
   const chooser = own.waitForEvent('filechooser');
   await button(own, 'Take the selfie').click();
-  await (await chooser).setFiles({ name: 'selfie.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto({ background: 'orange' }) });
+  await (
+    await chooser
+  ).setFiles({ name: 'selfie.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto({ background: 'orange' }) });
   await expect(button(own, 'Send to a moderator')).toBeVisible();
   await inspect(own, 'verification-pose');
   await button(own, 'Send to a moderator').click();
@@ -140,7 +151,12 @@ test('a flagged member is suspended, appeals, and is let back in by another mode
 
   await expect(card(own, 'Too many requests to strangers.')).toContainText('Suspended until');
   await inspect(own, 'suspended');
-  for (const way of ['Change your settings', 'Leave or cancel your plans', 'Export or delete your data', 'Read the guidelines']) {
+  for (const way of [
+    'Change your settings',
+    'Leave or cancel your plans',
+    'Export or delete your data',
+    'Read the guidelines',
+  ]) {
     await button(own, way).click();
     await button(own, 'Back').filter({ visible: true }).click();
   }
@@ -160,7 +176,10 @@ test('a flagged member is suspended, appeals, and is let back in by another mode
   await expect(own.getByRole('tab', { name: /^Feed/ })).toBeVisible();
 });
 
-test('a moderator finds a member, lifts a suspension, corrects the account and grants a membership', async ({ server, openApp }) => {
+test('a moderator finds a member, lifts a suspension, corrects the account and grants a membership', async ({
+  server,
+  openApp,
+}) => {
   const [moderator, member] = [await server.joinAsModerator(), await server.join(LONG_NAME, { plan: null })];
   await sanction(moderator, member, 'suspend');
   const page = await openApp(moderator, 'moderation');
@@ -183,10 +202,18 @@ test('a moderator finds a member, lifts a suspension, corrects the account and g
   expect(await member.get('/me')).toMatchObject({ gate: 'open', profile: { accountType: 'couple' } });
 });
 
-test('an item that a colleague has decided leaves the screen, and place suggestions wait in their tab', async ({ server, openApp }) => {
+test('an item that a colleague has decided leaves the screen, and place suggestions wait in their tab', async ({
+  server,
+  openApp,
+}) => {
   const [moderator, colleague] = [await server.joinAsModerator(), await server.joinAsModerator()];
   const pat = await server.join('Pat', { approved: false });
-  await pat.post('/places', { name: 'Heron Lake', type: 'beach', countryCode: 'DE', description: 'Behind the boathouse.' });
+  await pat.post('/places', {
+    name: 'Heron Lake',
+    type: 'beach',
+    countryCode: 'DE',
+    description: 'Behind the boathouse.',
+  });
   const page = await openApp(moderator, 'moderation');
   await openTab(page, 'Photos');
   await expect(card(page, 'Pat')).toBeVisible();

@@ -36,7 +36,7 @@ export function MemberFile({ member, since }) {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const displayName = useNameOf()(member);
-  const isViewer = useAccount().id === member.id;
+  const isViewer = useAccount()?.id === member.id;
   const detail = member.username && `@${member.username} · ${t(`accountTypes.${member.accountType}`)}`;
   const open = () =>
     isViewer ? navigation.navigate('MyProfile') : navigation.push('MemberRecord', { memberId: member.id });

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
@@ -17,15 +18,13 @@ function Report({ report: { reason, note, reporter, snapshot } }) {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const from = t('case.from', { name: useNameOf()(reporter) });
-  const hasRecord = reporter && reporter.status !== 'deleted';
+  const viewerId = useAccount()?.id;
+  const hasRecord = reporter && reporter.status !== 'deleted' && reporter.id !== viewerId;
+  const link = { role: 'link', onPress: () => navigation.push('MemberRecord', { memberId: reporter.id }) };
+  const Frame = hasRecord ? Touchable : View;
   return (
     <Stack gap="xs">
-      <Touchable
-        role="link"
-        disabled={!hasRecord}
-        style={styles.report}
-        onPress={() => navigation.push('MemberRecord', { memberId: reporter.id })}
-      >
+      <Frame style={styles.report} {...(hasRecord && link)}>
         <Icon name="flag" size={18} tone={reason === 'minor' ? 'danger' : 'warning'} />
         <Stack grow gap="none">
           <AppText variant="strong">{t(`reasons.${reason}`)}</AppText>
@@ -33,7 +32,7 @@ function Report({ report: { reason, note, reporter, snapshot } }) {
             {from}
           </AppText>
         </Stack>
-      </Touchable>
+      </Frame>
       {note !== '' && (
         <AppText tone="muted" selectable style={styles.note}>
           {t('case.note', { note })}

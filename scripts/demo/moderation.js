@@ -1,7 +1,14 @@
 import { subHours } from 'date-fns/subHours';
 
 import { raise } from '../../server/platform/context.js';
-import { decide, publish, report, requestVerification, sanction, waitingAbout } from '../../server/testing/moderation.js';
+import {
+  decide,
+  publish,
+  report,
+  requestVerification,
+  sanction,
+  waitingAbout,
+} from '../../server/testing/moderation.js';
 import { drawAvatar } from './drawings.js';
 
 const VERIFIED = [0, 1, 2, 5, 6, 8, 13, 16, 20];
@@ -11,12 +18,23 @@ export async function seedModeration({ server, members, moderator }) {
   const today = new Date();
   const hoursAgo = (hours) => server.clock.set(subHours(today, hours));
   const newcomer = async (name, bio, more) =>
-    server.join(`${name} Demo`, { username: name.toLowerCase(), bio, photo: await drawAvatar(100 + name.length), ...more });
+    server.join(`${name} Demo`, {
+      username: name.toLowerCase(),
+      bio,
+      photo: await drawAvatar(100 + name.length),
+      ...more,
+    });
 
   hoursAgo(72);
   for (const index of VERIFIED) {
     await requestVerification(members[index], await drawAvatar(index));
-    await decide(moderator, 'verifications', await waitingAbout(moderator, 'verifications', members[index]), 'approve', { reason: '' });
+    await decide(
+      moderator,
+      'verifications',
+      await waitingAbout(moderator, 'verifications', members[index]),
+      'approve',
+      { reason: '' },
+    );
   }
 
   hoursAgo(50);
@@ -28,7 +46,9 @@ export async function seedModeration({ server, members, moderator }) {
   const nettle = await newcomer('Nettle', 'I say what I think.');
   await sanction(moderator, nettle, 'suspend', { days: 30, reason: 'Remarks about other members’ bodies.' });
   const [suspension] = (await nettle.get('/me/sanctions')).items;
-  await nettle.post(`/me/sanctions/${suspension.id}/appeal`, { text: 'I have read the guidelines now, and I am sorry.' });
+  await nettle.post(`/me/sanctions/${suspension.id}/appeal`, {
+    text: 'I have read the guidelines now, and I am sorry.',
+  });
 
   hoursAgo(20);
   const advert = await publish(thistle, 'Last chance: two sun hats for the price of one.');

@@ -37,14 +37,22 @@ export async function rememberAddress(context, { memberId }) {
 export async function carryOverSuspension(context, { memberId, email }) {
   const { db, clock } = context;
   const now = clock.now();
+  const emailMark = await markOf(context, email);
   await db.rows(sql`
-    with marked as (delete from suspended_addresses where email_mark = ${await markOf(context, email)} returning ends_at),
+    update members set email_mark = ${emailMark}
+    where id = ${memberId} and exists (select from members where email_mark = ${emailMark})`);
+  await db.rows(sql`
+    with marked as (delete from suspended_addresses where email_mark = ${emailMark} returning ends_at),
       carried as (
         insert into sanctions (member_id, kind, reason, created_at, ends_at)
         select ${memberId}, 'suspension', ${CARRIED_OVER}, ${now}, ends_at from marked
         where ends_at is null or ends_at > ${now} returning member_id)
     update members set status = 'suspended' where id = (select member_id from carried)`);
 }
+
+/** The account that took a deleted member's address while a report about them was open. */
+export const findSuccessor = ({ db }, { emailMark }) =>
+  db.row(sql`select id from members where email_mark = ${emailMark} and status <> 'deleted'`);
 
 export const forgetServedAddresses = ({ db, clock }) =>
   db.rows(sql`delete from suspended_addresses where ends_at <= ${clock.now()}`);

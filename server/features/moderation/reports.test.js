@@ -4,7 +4,15 @@ import { after, test } from 'node:test';
 
 import { sql } from '../../platform/database/index.js';
 import { chattingPair, joinConnected, say, textsOf } from '../../testing/chat.js';
-import { decide, notificationKinds, publish, readAll, report, sanction, waitingAbout } from '../../testing/moderation.js';
+import {
+  decide,
+  notificationKinds,
+  publish,
+  readAll,
+  report,
+  sanction,
+  waitingAbout,
+} from '../../testing/moderation.js';
 import { plainPhoto } from '../../testing/pictures.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -14,12 +22,23 @@ const [moderator, colleague] = [await server.joinAsModerator(), await server.joi
 
 const sees = async (member, post) => (await member.try.get(`/posts/${post.id}`)).status === 200;
 const caseAbout = (member, reader = moderator) => waitingAbout(reader, 'reports', member);
-const unreadIn = async (member, id) => (await member.get('/conversations')).items.find((item) => item.id === id)?.unread ?? 0;
+const unreadIn = async (member, id) =>
+  (await member.get('/conversations')).items.find((item) => item.id === id)?.unread ?? 0;
 
 async function scene(fields) {
-  const [author, reporter, onlooker] = [await server.join('Author'), await server.join('Reporter'), await server.join()];
+  const [author, reporter, onlooker] = [
+    await server.join('Author'),
+    await server.join('Reporter'),
+    await server.join(),
+  ];
   const { id: mediaId } = await author.upload(await plainPhoto());
-  return { author, reporter, onlooker, mediaId, post: await publish(author, 'Buy my book', { mediaIds: [mediaId], ...fields }) };
+  return {
+    author,
+    reporter,
+    onlooker,
+    mediaId,
+    post: await publish(author, 'Buy my book', { mediaIds: [mediaId], ...fields }),
+  };
 }
 
 test('reports on one item are grouped, hide it from their senders alone, and are answered together', async () => {
@@ -32,7 +51,13 @@ test('reports on one item are grouped, hide it from their senders alone, and are
 
   const { targetId, snapshot, reports } = await caseAbout(author);
   assert.deepEqual([targetId, snapshot.text], [post.id, 'Buy my book']);
-  assert.deepEqual(reports.map(({ reason, note }) => [reason, note]), [['spam', 'Third time today.'], ['solicitation', '']]);
+  assert.deepEqual(
+    reports.map(({ reason, note }) => [reason, note]),
+    [
+      ['spam', 'Third time today.'],
+      ['solicitation', ''],
+    ],
+  );
 
   await decide(moderator, 'reports', later, 'approve');
   assert.equal(await sees(onlooker, post), false);
@@ -46,7 +71,8 @@ test('what never reached the reporter answers like an unknown id', async () => {
   const { author, reporter, post } = await scene({ audience: 'friends' });
   const { ana, id } = await chattingPair(server);
   const message = await say(ana.socket, id, 'Between us');
-  const answer = async (targetType, targetId) => (await reporter.try.post('/reports', { targetType, targetId, reason: 'minor', alsoBlock: true })).body;
+  const answer = async (targetType, targetId) =>
+    (await reporter.try.post('/reports', { targetType, targetId, reason: 'minor', alsoBlock: true })).body;
 
   const unknown = await answer('post', randomUUID());
   assert.equal(unknown.code, 'not_found');
@@ -56,12 +82,20 @@ test('what never reached the reporter answers like an unknown id', async () => {
 });
 
 test('reporting works at the Paywall and can also block, but not before Setup or against oneself', async () => {
-  const [member, unpaid, fresh] = [await server.join(), await server.join('Una', { plan: null }), await server.signIn('fresh@example.com')];
-  const reportBy = (reporter) => reporter.try.post('/reports', { targetType: 'user', targetId: member.id, reason: 'other', alsoBlock: true });
+  const [member, unpaid, fresh] = [
+    await server.join(),
+    await server.join('Una', { plan: null }),
+    await server.signIn('fresh@example.com'),
+  ];
+  const reportBy = (reporter) =>
+    reporter.try.post('/reports', { targetType: 'user', targetId: member.id, reason: 'other', alsoBlock: true });
   assert.equal((await reportBy(fresh)).body.code, 'setup_required');
   assert.equal((await reportBy(member)).body.code, 'invalid');
   assert.equal((await reportBy(unpaid)).status, 200);
-  assert.deepEqual((await unpaid.get('/blocks')).items.map(({ id }) => id), [member.id]);
+  assert.deepEqual(
+    (await unpaid.get('/blocks')).items.map(({ id }) => id),
+    [member.id],
+  );
 });
 
 test('abuse that its sender deleted, behind a block, can be reported and is shown in context', async () => {
@@ -73,7 +107,13 @@ test('abuse that its sender deleted, behind a block, can be reported and is show
 
   const { snapshot } = await caseAbout(ben);
   assert.equal(snapshot.text, 'Something vile');
-  assert.deepEqual(snapshot.surrounding.map(({ authorName, text, reported }) => [authorName, text, reported]), [['Ana', 'Hello', false], ['Ben', 'Something vile', true]]);
+  assert.deepEqual(
+    snapshot.surrounding.map(({ authorName, text, reported }) => [authorName, text, reported]),
+    [
+      ['Ana', 'Hello', false],
+      ['Ben', 'Something vile', true],
+    ],
+  );
 });
 
 test("a suspension hides the member's posts and takes their messages off the badge, until it is lifted", async () => {
@@ -116,7 +156,10 @@ test('withdrawing the power to quarantine frees what only that member hid, and k
 
   await moderator.post(`/moderation/members/${reporter.id}/quarantine-power`, { allowed: false, reason: 'Misuse.' });
   await report(reporter, 'post', later.id, 'minor');
-  assert.deepEqual([await sees(onlooker, post), await sees(onlooker, shared), await sees(onlooker, later)], [true, false, true]);
+  assert.deepEqual(
+    [await sees(onlooker, post), await sees(onlooker, shared), await sees(onlooker, later)],
+    [true, false, true],
+  );
   assert.equal((await caseAbout(author)).urgent, true);
 });
 
@@ -132,7 +175,9 @@ test('rejecting a later report does not undo a removal, but restoring or an appe
     if (undo === 'restore') {
       await moderator.post(`/moderation/reports/${filed.id}/restore`, { reason: 'Harmless.' });
     } else {
-      await author.post(`/me/sanctions/${(await author.get('/me/sanctions')).items[0].id}/appeal`, { text: 'Harmless.' });
+      await author.post(`/me/sanctions/${(await author.get('/me/sanctions')).items[0].id}/appeal`, {
+        text: 'Harmless.',
+      });
       await decide(colleague, 'appeals', await waitingAbout(colleague, 'appeals', author), 'approve');
     }
     assert.equal(await sees(onlooker, post), true, undo);
@@ -152,7 +197,9 @@ test('simultaneous reports make one case, and simultaneous decisions one sanctio
 
 test('an upheld report can take down a profile photo and bio', async () => {
   const [member, reporter] = [await server.join('Fay', { bio: 'Call me' }), await server.join()];
-  await decide(moderator, 'reports', await report(reporter, 'user', member.id, 'fake_profile'), 'approve', { removeContent: true });
+  await decide(moderator, 'reports', await report(reporter, 'user', member.id, 'fake_profile'), 'approve', {
+    removeContent: true,
+  });
   const { gate, profile } = await member.get('/me');
   assert.deepEqual([gate, profile.bio, profile.photoStatus], ['setup', '', 'rejected']);
   assert.equal((await (await server.join()).try.get(`/media/${member.photoId}`)).status, 404);
@@ -188,14 +235,23 @@ test('a reported story outlives its expiry and its author, until 90 days after t
     server.clock.advance({ days });
     await server.sweep();
     await server.sweep();
-    const listed = [...(await readAll(moderator, '/moderation/reports')), ...(await readAll(moderator, '/moderation/decided-reports'))];
-    return [listed.find(({ id }) => id === filed.id)?.snapshot.text, (await moderator.try.get(`/media/${mediaId}`)).status];
+    const listed = [
+      ...(await readAll(moderator, '/moderation/reports')),
+      ...(await readAll(moderator, '/moderation/decided-reports')),
+    ];
+    return [
+      listed.find(({ id }) => id === filed.id)?.snapshot.text,
+      (await moderator.try.get(`/media/${mediaId}`)).status,
+    ];
   }
 
   assert.deepEqual(await keptAfter(60), ['Buy my book', 200]);
   assert.equal((await decide(moderator, 'reports', filed, 'approve')).status, 200);
   assert.deepEqual(await keptAfter(89), ['Buy my book', 200]);
   assert.deepEqual(await keptAfter(1), [undefined, 404]);
-  assert.deepEqual(await server.db.row(sql`select snapshot, note from reports where id = ${filed.id}`), { snapshot: null, note: '' });
+  assert.deepEqual(await server.db.row(sql`select snapshot, note from reports where id = ${filed.id}`), {
+    snapshot: null,
+    note: '',
+  });
   assert.ok(!(await server.context.files.keys()).some((key) => key.includes(mediaId)));
 });

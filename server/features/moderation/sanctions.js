@@ -6,7 +6,7 @@ import { raise } from '../../platform/context.js';
 import { empty, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { audit } from './audit.js';
-import { markAddress } from './evasion.js';
+import { findSuccessor, markAddress } from './evasion.js';
 import { lockMember } from './memberFile.js';
 import { tell } from './tell.js';
 
@@ -30,8 +30,11 @@ export const isSanction = (action) => action in AUDITED_AS;
 export async function impose(context, moderator, memberId, { action, reason, days }, caseId = null) {
   const { db, clock } = context;
   const member = await lockMember(context, memberId);
-  const now = clock.now();
   const suspends = action === 'suspend';
+  const successor = suspends && member.status === 'deleted' && (await findSuccessor(context, member));
+  if (successor) return impose(context, moderator, successor.id, { action, reason, days }, caseId);
+
+  const now = clock.now();
   const endsAt = suspends && days ? new Date(now.getTime() + milliseconds({ days })) : null;
   const sanction = await db.row(sql`
     insert into sanctions (member_id, moderator_id, kind, reason, case_id, created_at, ends_at)

@@ -130,3 +130,13 @@ test('deleting before the report is decided does not escape its suspension', asy
   await pass({ days: 30 });
   assert.equal(await gateOf(returned), 'setup');
 });
+
+test('nor does signing up again before the report is decided', async () => {
+  const member = await server.join();
+  const filed = await report(onlooker, 'user', member.id, 'harassment');
+  await member.delete('/me');
+  const returned = await server.signIn(member.email);
+  assert.equal(await gateOf(returned), 'setup');
+  await decide(moderator, 'reports', filed, 'suspend');
+  assert.equal(await gateOf(returned), 'suspended');
+});

@@ -1,8 +1,9 @@
 alter table members
   add can_quarantine boolean not null default true,
-  -- Set at deletion and purged with the row, so that a report decided meanwhile can still suspend the address.
+  -- The address's keyed hash, on an account deleted with a report open and on the one that then takes the address.
   add email_mark bytea;
 create index on members (photo_submitted_at, id) where photo_status = 'pending' and status = 'active';
+create index on members (email_mark) where email_mark is not null;
 create index on members (id) where role = 'moderator';
 create index on members (created_at, id) where status = 'suspended';
 
