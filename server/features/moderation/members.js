@@ -8,6 +8,7 @@ import { conflict, found, invalid } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 import { extendMembership } from '../membership/membership.js';
+import { asLiteral } from '../people/search.js';
 import { requireAdult } from '../profile/profile.js';
 import { audit } from './audit.js';
 import { fileSchema, lockOtherMember, memberFile } from './memberFile.js';
@@ -28,9 +29,10 @@ const reachable = sql`member.id <> viewer.id and member.status <> 'deleted'`;
 /** By part of a name or username, or by a whole email address. Without a query, the suspended. */
 export async function findMembers({ db }, moderator, { q, cursor, limit }) {
   const after = readCursor(cursor);
-  const pattern = `%${q?.replace(/^@/, '').replace(/[\\%_]/g, '\\$&')}%`;
+  const [folded] = await db.column(sql`select fold_for_search(${q ?? ''})`);
+  const pattern = `%${asLiteral(folded.replace(/^@/, ''))}%`;
   const matches = q
-    ? sql`(member.username ilike ${pattern} or member.display_name ilike ${pattern} or member.email = lower(${q}))`
+    ? sql`(member.search_text like ${pattern} or member.email = lower(${q}))`
     : sql`member.status = 'suspended'`;
   const rows = await db.rows(sql`
     select member.id, member.created_at, ${memberFile('member.id')} as file from members member ${joinViewer(moderator.id)}

@@ -8,7 +8,7 @@ import { isListed, pageThroughParts, personCard } from './listing.js';
 const INITIALS = /^[\p{L}\p{N}]{1,2}$/u;
 const usernameKey = z.string().regex(/^\w{1,24}$/);
 
-const asLiteral = (term) => term.replace(/[\\%_]/g, '\\$&');
+export const asLiteral = (term) => term.replace(/[\\%_]/g, '\\$&');
 
 /** Usernames that start with what was typed come first, then every other name or username that holds it. */
 export function searchMembers(context, viewer, { q, ...page }) {
