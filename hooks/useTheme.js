@@ -1,11 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme } from '../constants/theme';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { useSystemSchemeStore } from '../stores/systemSchemeStore';
 
 export function useTheme() {
   const appearance = usePreferencesStore((state) => state.appearance);
-  const system = useColorScheme();
+  const system = useSystemSchemeStore((state) => state.colorScheme);
   return (appearance === 'system' ? system : appearance) === 'dark' ? darkTheme : lightTheme;
 }
 

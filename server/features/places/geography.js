@@ -1,7 +1,11 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { iso1A2Code } from '@rapideditor/country-coder';
 
-/** A territory counts as a country, as people pick it: Saint Martin, not France. Null on the open sea. */
-export const countryAt = ({ lat, lng }) => iso1A2Code([lng, lat], { level: 'territory' });
-
 export const timeZoneAt = ({ lat, lng }) => zoneAt(lat, lng);
+
+// The borders that we look up reach far out to sea, where time zones have no names.
+const isOpenSea = (point) => timeZoneAt(point).startsWith('Etc/');
+
+/** A territory counts as a country, as people pick it: Saint Martin, not France. Null on the open sea. */
+export const countryAt = (point) =>
+  isOpenSea(point) ? null : iso1A2Code([point.lng, point.lat], { level: 'territory' });

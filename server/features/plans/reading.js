@@ -71,7 +71,9 @@ const planInFull = (now) => sql`(${planCard(now)} || jsonb_build_object(
   'requestCount', case when ${viewerHosts} then (${countOf('requested')}) end,
   'waitlistCount', case when ${viewerHosts} then (${countOf('waiting')}) end))`;
 
+// A title is its host's words, which need a membership; to anyone else the plan goes by its place.
 const outlineWithExit = sql`(${planOutline} || jsonb_build_object(
+  'title', case when ${viewerHosts} then plan.title else (select name from places where id = plan.place_id) end,
   'canLeave', not ${viewerHosts} or (${countOf('host')}) > 1))`;
 
 export async function readPlan({ db, clock }, viewer, planId) {
