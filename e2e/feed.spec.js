@@ -29,6 +29,8 @@ test('a post with photos is composed over two visits, edited and deleted', async
   await expect(button(page, 'Find friends')).toBeVisible();
   await inspect(page, 'feed-empty');
 
+  await button(page, 'Add story').click();
+  await button(page, 'Back').click();
   await button(page, 'Write a post').click();
   await field(page, 'Your words').fill('A calm morning');
   await addPhotos(page, 'teal', 'gold', 'navy');

@@ -61,7 +61,9 @@ export function useComposer({ placeId, planId, isStory }) {
   });
 
   useEffect(() => {
-    if (isStory !== undefined) changeDraft({ isStory });
+    // A story that has been begun must not quietly become a post that stays.
+    const { text, media } = useDraftStore.getState().draft;
+    if (isStory || (text === '' && media.length === 0)) changeDraft({ isStory: Boolean(isStory) });
     if (planId) changeDraft({ planId, isStory: false });
   }, [isStory, planId]);
   useEffect(() => {
