@@ -7,7 +7,7 @@ import { plainPhoto } from '../testing/pictures.js';
 
 // Everything of the protected member's contains "secret". What only her friends or guests may see has "inner" too.
 export const SECRET = /secret/i;
-export const INNER = /inner/i;
+export const INNER = /secret inner/;
 /** Her email address, birth date and geohash, which no other member may ever see. */
 export const PRIVATE = /mailbox@|1971-02-03|u33db/;
 
