@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatDay } from '../utils/planTime';
 import account from './en/account.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
@@ -31,3 +32,6 @@ i18next.use(initReactI18next).init({
     if (namespace !== 'sentences') console.error(`No string for ${namespace}:${key}`);
   },
 });
+
+// `{{day, calendarDay}}` writes out a `YYYY-MM-DD` date.
+i18next.services.formatter.add('calendarDay', (date) => formatDay(date, 'UTC'));

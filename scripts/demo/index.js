@@ -9,11 +9,12 @@ import { seedFeed } from './feed.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
 import { seedPeople } from './people.js';
 import { seedPlaces } from './places.js';
+import { seedPlans } from './plans.js';
 
 const DATA_DIR = path.join(ROOT, '.data/demo');
 const SEEDED = path.join(DATA_DIR, 'seeded');
 
-const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat, seedFeed];
+const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat, seedPlans, seedFeed];
 
 /** Fills `server` with fictional members and what they did, all through the API. */
 export async function seedDemo(server) {
