@@ -121,3 +121,13 @@ test('a moderator’s picture shows at once with its credit, until it is removed
   await moderator.delete(`${path}/gallery/${mediaId}`);
   assert.equal((await ana.try.get(`/media/${mediaId}`)).status, 404);
 });
+
+test('the index is sent again only when it has changed, as by a report', async () => {
+  const { id, path } = await addPlace();
+  const { version } = await ana.get('/places/index');
+  const changes = async (member) => (await member.get(`/places/index?version=${version}`)).columns;
+  assert.equal(await changes(ana), null);
+  await ana.post('/reports', { targetType: 'place', targetId: id, reason: 'other' });
+  assert.ok(!(await changes(ana)).id.includes(id));
+  assert.deepEqual([(await ana.try.get(path)).status, (await ben.try.get(path)).status], [404, 200]);
+});

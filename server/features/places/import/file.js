@@ -10,7 +10,9 @@ async function readText({ file, encoding = 'utf-8' }) {
     throw new OperatorError(`Cannot read ${file} (${error.code}).`);
   });
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    // Unless it streams, Node 20 reads windows-1252 as Latin-1 and loses its quotes and dashes.
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch {
     throw new OperatorError(
       `The file is not ${encoding} text. Save it as CSV UTF-8, or pass --encoding, such as windows-1252 or utf-16le.`,

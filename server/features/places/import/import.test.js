@@ -117,6 +117,22 @@ test('the command line maps columns, filters rows, and adds credited photos from
   assert.equal((await member.try.get(media[0].url)).status, 200);
 });
 
+test('windows-1252 keeps its quotes and dashes', async () => {
+  await importText(Buffer.from(CLEAN.replace('Cala Ñ', 'Cap d\x92Or \x96 Sud'), 'latin1'), {
+    encoding: 'windows-1252',
+  });
+  assert.match((await stored())[0], /^Cap d’Or – Sud /);
+});
+
+test('a place is known again under another source, and is left alone once confirmed', async () => {
+  await importText(CLEAN);
+  assert.match(await importText(CLEAN, { source: 'renamed' }), /0 added, 0 updated, 2 unchanged/);
+  assert.match(await importText('id,name,lat,lng\n1,Elsewhere,48.1,11.5'), /line 2: its id belongs to Cala Ñ/);
+  await server.db.rows(sql`update places set confirmed = true`);
+  await importText(CLEAN.replace('Sjö', 'Sjön'));
+  assert.deepEqual(await stored(), EXPECTED);
+});
+
 if (process.env.SAMPLES_DIR) {
   test('the lists in SAMPLES_DIR give their known results', async () => {
     const sample = (name, options) => importFile(path.join(process.env.SAMPLES_DIR, 'places', name), options);
@@ -128,6 +144,8 @@ if (process.env.SAMPLES_DIR) {
       where: [{ column: 'Nudismo', values: ['Sí', 'Parcial', 'Tolerado'] }],
     };
     assert.match(await sample('es-guia-playas.csv', spanish), /Atlantic\/Canary[^]*445 imported/);
+    const ruined = await sample('es-guia-playas-excel-semicolon.csv', { ...spanish, where: [] });
+    assert.match(ruined, /line 2: .*thousands separators[^]*No row could be imported/);
     assert.match(await sample('se-bathing-waters.geojson', { name: 'NAMN' }), /4 in SE[^]*4 imported/);
     assert.match(await sample('overpass-format-sample.json'), /no nudism tag[^]*0 imported .* 6 skipped/);
   });

@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { sql } from '../../../platform/database/index.js';
 import { timeZoneAt } from '../geography.js';
 
+/** `zone` is filled in only beside borders, where the look-up gives the neighbour's. */
 export async function readStarterPlaces() {
   const rows = parse(await fs.readFile(new URL('places.tsv', import.meta.url)), { columns: true, delimiter: '\t' });
   return rows.map(({ lat, lng, ...place }) => {

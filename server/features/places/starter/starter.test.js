@@ -20,3 +20,10 @@ test('no description states a price, opening hours or legal status', () => {
     [],
   );
 });
+
+test('places beside a border have the zone of their own country', () => {
+  const zoneOf = (name) => places.find((place) => place.name === name).zone;
+  assert.equal(zoneOf('Nida'), 'Europe/Vilnius');
+  assert.equal(zoneOf('Buhne 16, Sylt'), 'Europe/Berlin');
+  assert.equal(zoneOf('Ada Bojana'), 'Europe/Podgorica');
+});
