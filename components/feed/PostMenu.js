@@ -24,7 +24,8 @@ export function PostMenu({ post, openSheet, onGone, onClose }) {
   const mine = useAccount().id === post.authorId;
   const safety = useSafetyActions(post.author, () => openSheet('report', post));
 
-  const galleryMedia = post.place && !post.isStory ? post.media : [];
+  const suitsGallery = post.place && !post.isStory && !post.nudity && post.audience === 'members';
+  const galleryMedia = suitsGallery ? post.media : [];
   const own = [
     !post.isStory && {
       icon: 'create-outline',
