@@ -4,7 +4,8 @@ import { MEDIA_REFUSALS } from '../rules/media.js';
 import { drawClip, drawLandscape } from '../scripts/demo/drawings.js';
 import { chattingPair, messagesOf, say } from '../server/testing/chat.js';
 import { plainClip } from '../server/testing/clips.js';
-import { button, expect, test, text } from './support/fixtures.js';
+import { animatedPhoto } from '../server/testing/pictures.js';
+import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
 const jpeg = (buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
@@ -98,6 +99,21 @@ test('a GIF can be searched for and sent', async ({ server, openApp }) => {
   await page.getByRole('searchbox').fill('thanks');
   await button(page, 'Thank you').click();
   await expect.poll(async () => (await messagesOf(ben, id)).at(-1).gif?.title).toBe('Thank you');
+});
+
+test('a moderator adds a GIF to the library and removes it again', async ({ server, openApp }) => {
+  const page = await openApp(await server.joinAsModerator(), 'moderation/gifs');
+  await pick(page, 'Add a GIF', { name: 'a.gif', mimeType: 'image/gif', buffer: await animatedPhoto() });
+  await button(page, 'Add to the library').click();
+  await expect(text(page, 'This cannot be empty.')).toBeVisible();
+  await field(page, 'Title').fill('Boules');
+  await inspect(page, 'gif-new');
+  await button(page, 'Add to the library').click();
+  await hasLoaded(button(page, 'Remove Boules').locator('img'));
+  await inspect(page, 'gif-library');
+  await button(page, 'Remove Boules').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Remove Boules')).toBeHidden();
 });
 
 test('a file that is not media, or a clip that is too long, is turned down at once', async ({ server, openApp }) => {

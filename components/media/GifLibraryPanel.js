@@ -24,7 +24,7 @@ export function GifLibraryPanel() {
   const close = () => setPicked(null);
 
   const header = (
-    <Card title={t('gifs.library')}>
+    <Card>
       <AppText tone="muted">{t('gifs.libraryHint')}</AppText>
       <Button small icon="add" label={t('gifs.add')} onPress={async () => setPicked((await pick())[0])} />
       <SearchField label={t('gifs.search')} value={words} onChangeText={setWords} />

@@ -13,16 +13,15 @@ function deleteDueRows(context) {
       select id from media where erase_after <= ${now} and ${isUnheld} limit ${BATCH} for update skip locked`);
     // Asked again under the lock, since a report may have taken a hold meanwhile.
     await db.rows(sql`
-      with erased as (delete from media where id = any (${due}::uuid[]) and ${isUnheld} returning id, copy_of)
-      insert into loose_files (file_id, check_after) select coalesce(copy_of, id), ${now} from erased`);
+      with erased as (delete from media where id = any (${due}::uuid[]) and ${isUnheld} returning id)
+      insert into loose_files (file_id, check_after) select id, ${now} from erased`);
     return due.length;
   });
 }
 
 async function removeLooseFiles({ db, files, clock }) {
   const loose = await db.rows(sql`
-    select id, file_id,
-      exists (select from media where media.id = file_id) or exists (select from media where copy_of = file_id) as used
+    select id, file_id, exists (select from media where media.id = file_id) as used
     from loose_files where check_after <= ${clock.now()} limit ${BATCH}`);
   for (const { fileId } of loose.filter(({ used }) => !used)) {
     for (const size of Object.keys(PHOTO_SIZES)) await files.remove(fileKey(fileId, size));

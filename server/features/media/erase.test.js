@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -8,8 +7,7 @@ import { chattingPair, say } from '../../testing/chat.js';
 import { plainClip } from '../../testing/clips.js';
 import { plainPhoto } from '../../testing/pictures.js';
 import { startTestServer } from '../../testing/server.js';
-import { eraseMedia } from './attachments.js';
-import { copyMedia, storeMedia } from './store.js';
+import { storeMedia } from './store.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -72,15 +70,4 @@ test('files written by an upload that then failed are erased, half-written ones 
   assert.notDeepEqual(await countFiles(written[0]), [0]);
   await wait({ hours: 2 });
   assert.deepEqual(await countFiles(written[0]), [0]);
-});
-
-test('a copy outlives its original, and the files go with the last of them', async () => {
-  const ana = await server.join('Ana');
-  const { id } = await ana.upload(photo);
-  const copy = await copyMedia(server.context, id, { ownerId: ana.id, subjectType: 'place', subjectId: randomUUID() });
-  await wait({ days: 3 });
-  assert.deepEqual(await countFiles(id), [3]);
-  await eraseMedia(server.context, [copy.id]);
-  await wait({ minutes: 1 });
-  assert.deepEqual(await countFiles(id), [0]);
 });

@@ -1,7 +1,7 @@
 /** The key in the file store of one size of an upload. A clip has only `full`. */
 export const fileKey = (fileId, size = 'full') => (size === 'full' ? fileId : `${fileId}-${size}`);
 
-export const keyOf = (media, size) => fileKey(media.copyOf ?? media.id, media.kind === 'photo' ? size : 'full');
+export const keyOf = (media, size) => fileKey(media.id, media.kind === 'photo' ? size : 'full');
 
 export const FORMATS = {
   photo: { extension: 'webp', mimeType: 'image/webp' },

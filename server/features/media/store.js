@@ -5,7 +5,6 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 
 import { sql } from '../../platform/database/index.js';
-import { found } from '../../platform/errors.js';
 import { mediaCard } from './attachments.js';
 import { openScratchFile, refuseUpload, takeIn } from './intake.js';
 import { fileKey, FORMATS, keyOf } from './keys.js';
@@ -51,18 +50,6 @@ export async function storeMedia(context, { ownerId, chunks, bytes, path, admitK
   } finally {
     await Promise.all([source.close(), target?.close()]);
   }
-}
-
-/** The same picture with a life of its own, attached to a subject. Returns its card. */
-export async function copyMedia({ db, clock }, mediaId, { ownerId, subjectType, subjectId }) {
-  const copy = await db.row(sql`
-    insert into media (id, copy_of, owner_id, subject_type, subject_id, created_at,
-      kind, width, height, duration_sec, placeholder, bytes, description)
-    select gen_random_uuid(), coalesce(copy_of, id), ${ownerId}, ${subjectType}, ${subjectId}, ${clock.now()},
-      kind, width, height, duration_sec, placeholder, bytes, description
-    from media where id = ${mediaId} for key share
-    returning ${mediaCard('media')} as card`);
-  return found(copy).card;
 }
 
 /** The largest stored size. */

@@ -8,8 +8,6 @@ create table media (
   placeholder text,
   -- Of the largest size.
   bytes integer not null default 0,
-  -- A copy shares the files of the upload that it came from, which stay until no row names them.
-  copy_of uuid,
   description text not null default '',
   moderation text not null default 'pending' check (moderation in ('pending', 'ok', 'removed')),
   -- What it is attached to decides who may see it.
@@ -21,7 +19,6 @@ create table media (
 );
 create index on media (subject_id, position);
 create index on media (owner_id);
-create index on media (copy_of) where copy_of is not null;
 create index on media (erase_after) where erase_after is not null;
 
 -- A file is not erased while something, such as a report, holds it.
