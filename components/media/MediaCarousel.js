@@ -24,7 +24,7 @@ export function MediaCarousel(props) {
   return props.media.length > 0 && <Slides key={props.media.map(({ id }) => id).join()} {...props} />;
 }
 
-function Slides({ media, active, covered, height, style }) {
+function Slides({ media, active, covered, coverTitle, height, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const focused = useIsFocused();
@@ -49,7 +49,7 @@ function Slides({ media, active, covered, height, style }) {
   );
 
   return (
-    <NudityCover covered={covered} onReveal={() => setRevealed(true)} style={style}>
+    <NudityCover covered={covered} title={coverTitle} onReveal={() => setRevealed(true)} style={style}>
       <View onLayout={measure} style={[styles.frame, height ? { height } : { aspectRatio }]}>
         {frame && (revealed || !covered) && (
           <View style={StyleSheet.absoluteFill}>

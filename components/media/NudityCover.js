@@ -12,7 +12,7 @@ import { Touchable } from '../Touchable';
  * Hides its children, which still give it its size, until it is tapped.
  * In a list that reuses its rows, give it the item's id as `key`, or the next item would show uncovered.
  */
-export function NudityCover({ covered, onReveal, style, children }) {
+export function NudityCover({ covered, title, onReveal, style, children }) {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
@@ -29,10 +29,10 @@ export function NudityCover({ covered, onReveal, style, children }) {
         {children}
       </View>
       {hidden && (
-        <Touchable label={t('cover.spoken')} onPress={reveal} style={styles.cover}>
+        <Touchable label={title ?? t('cover.spoken')} onPress={reveal} style={styles.cover}>
           <Icon name="eye-off-outline" size={30} tone="accentText" />
           <AppText variant="strong" centred>
-            {t('cover.title')}
+            {title ?? t('cover.title')}
           </AppText>
           <AppText variant="caption" tone="muted" centred>
             {t('cover.action')}

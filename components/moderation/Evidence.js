@@ -46,7 +46,7 @@ export function Evidence({ snapshot: { text, media, surrounding } }) {
       {!inConversation && text !== '' && <Quote>{text}</Quote>}
       {media.length > 0 && (
         <View style={styles.media}>
-          <MediaCarousel media={media} covered active={false} height={220} />
+          <MediaCarousel media={media} covered coverTitle={t('case.covered')} active={false} height={220} />
         </View>
       )}
     </Stack>

@@ -7,6 +7,7 @@ import { ROOT } from '../run.js';
 import { seedChat } from './chat.js';
 import { seedFeed } from './feed.js';
 import { DEMO_EMAILS, seedMembers } from './members.js';
+import { seedModeration } from './moderation.js';
 import { seedPeople } from './people.js';
 import { seedPlaces } from './places.js';
 import { seedPlans } from './plans.js';
@@ -14,7 +15,7 @@ import { seedPlans } from './plans.js';
 const DATA_DIR = path.join(ROOT, '.data/demo');
 const SEEDED = path.join(DATA_DIR, 'seeded');
 
-const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat, seedPlans, seedFeed];
+const SEEDS = [seedMembers, seedPlaces, seedPeople, seedChat, seedPlans, seedFeed, seedModeration];
 
 /** Fills `server` with fictional members and what they did, all through the API. */
 export async function seedDemo(server) {

@@ -27,7 +27,7 @@ export async function seedModeration({ server, members, moderator }) {
 
   hoursAgo(72);
   for (const index of VERIFIED) {
-    await requestVerification(members[index], await drawAvatar(index));
+    await requestVerification(members[index], await drawAvatar(index + 1));
     await decide(
       moderator,
       'verifications',
@@ -59,7 +59,7 @@ export async function seedModeration({ server, members, moderator }) {
 
   hoursAgo(5);
   await report(members[3], 'user', thistle.id, 'fake_profile', { note: 'This looks like a shop, not a person.' });
-  await requestVerification(members[7], await drawAvatar(7));
+  await requestVerification(members[7], await drawAvatar(8));
   await newcomer('Yarrow', 'Just arrived.', { approved: false });
   await members[10].post('/places', {
     name: 'Heron Lake (fictional)',
