@@ -112,15 +112,13 @@ test('a rejected photo sends its owner back to Setup with the reason', async ({ 
 
 test('a posed selfie earns the Verified badge', async ({ server, openApp }) => {
   const [moderator, robin] = [await server.joinAsModerator(), await server.join('Robin')];
-  const own = await openApp(robin, 'verification');
+  const own = await openApp(robin, 'verification', { permissions: ['camera'] });
   await expect(button(own, 'Get my pose')).toBeVisible();
   await inspect(own, 'verification');
   await button(own, 'Get my pose').click();
-  const chooser = own.waitForEvent('filechooser');
   await button(own, 'Take the selfie').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'selfie.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto({ background: 'orange' }) });
+  await button(own, 'Take photo').click();
+  await button(own, 'Use photo').click();
   await expect(button(own, 'Send to a moderator')).toBeVisible();
   await inspect(own, 'verification-pose');
   await button(own, 'Send to a moderator').click();
