@@ -4,11 +4,14 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 
 import { sql } from './database/index.js';
+import { joinRoster, reportDeaths } from './roster.js';
 
 const CHANNEL = 'bus';
 // A NOTIFY payload holds under 8,000 bytes, and a character takes at most four.
 const PIECES = /.{1,1900}/gsu;
 const RETRY_MS = 500;
+const ROLL_CALL_MS = 2000;
+const GAP_FOR_ALL = `roster 0 ${JSON.stringify([['gap']])}`;
 
 /**
  * Tells every server process, this one included. Messages are JSON.
@@ -30,10 +33,13 @@ export async function openBus({ databaseUrl }, db, log) {
 async function linkProcesses(databaseUrl, db, topics, log) {
   const self = randomUUID();
   let listener;
+  let leaveRoster;
   let retry;
   let closed = false;
   let waiting = [];
   let sending = null;
+  const callRoll = () => reportDeaths(db, CHANNEL, GAP_FOR_ALL);
+  const noteFailure = (error) => log.warn({ err: error }, 'could not reach the other processes');
 
   async function listen() {
     let received = '';
@@ -51,6 +57,9 @@ async function linkProcesses(databaseUrl, db, topics, log) {
       for (const [topic, message] of batch) topics.emit(topic, message);
     });
     await listener.connect();
+    leaveRoster = await joinRoster(db, listener);
+    // Before listening, as earlier deaths cost this process's sockets nothing.
+    await callRoll();
     await listener.query(`listen ${CHANNEL}`);
   }
 
@@ -76,7 +85,7 @@ async function linkProcesses(databaseUrl, db, topics, log) {
         await db.rows(sql`
           select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads.join('\n')}, chr(10)) payload`);
       } catch (error) {
-        log.warn({ err: error }, 'could not reach the other processes');
+        noteFailure(error);
         if (closed) break;
         waiting = [['gap']];
         await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -86,6 +95,7 @@ async function linkProcesses(databaseUrl, db, topics, log) {
   }
 
   await listen();
+  const rollCall = setInterval(() => callRoll().catch(noteFailure), ROLL_CALL_MS);
   return {
     forward(entry) {
       waiting.push(entry);
@@ -94,7 +104,9 @@ async function linkProcesses(databaseUrl, db, topics, log) {
     async close() {
       closed = true;
       clearTimeout(retry);
+      clearInterval(rollCall);
       await sending;
+      await leaveRoster().catch(noteFailure);
       await listener.end();
     },
   };

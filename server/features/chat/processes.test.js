@@ -65,6 +65,23 @@ test('a suspension closes a socket on another process', async () => {
   assert.equal(await ben.socket.closed, SOCKET_CLOSE.gateClosed);
 });
 
+// Only PostgreSQL can have a second process to lose.
+if (process.env.TEST_DATABASE_URL) {
+  test('sockets are asked to catch up when another process dies, but not when it stops cleanly', async () => {
+    const [ana, ben] = await pairApart();
+    const id = await openChat(ana, ben);
+
+    await (await spawnServer(env)).stop();
+    // A process that starts looks for dead ones at once.
+    const third = await spawnServer(env);
+    await say(await third.as(ana).connect(), id, 'Still there?');
+    await ben.socket.next('message.new', ({ text }) => text === 'Still there?');
+
+    await third.stop('SIGKILL');
+    assert.deepEqual([await ana.socket.closed, await ben.socket.closed], [SOCKET_CLOSE.catchUp, SOCKET_CLOSE.catchUp]);
+  });
+}
+
 test('view-once media opened through two processes at once is given once', async () => {
   const [ana, ben] = await pairApart();
   const { id: mediaId } = await ana.upload(await plainPhoto());

@@ -96,3 +96,6 @@ create unlogged table allowance_use (
   used integer not null,
   resets_at timestamptz not null
 );
+
+-- The running server processes. Each holds the advisory lock of its id, so a row without one is a process that died.
+create unlogged table server_processes (id bigint primary key);
