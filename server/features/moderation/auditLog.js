@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { instant } from '../../../rules/fields.js';
 import { empty, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
+import { joinViewer } from '../members/visibility.js';
 import { memberName, nameSchema } from './memberFile.js';
+import { notAboutViewer } from './targets.js';
 
 export const entrySchema = z.object({
   id: z.string(),
@@ -19,16 +21,16 @@ export const entrySchema = z.object({
 export async function listAuditLog({ db }, viewer, { memberId, cursor, limit }) {
   const after = readCursor(cursor);
   const rows = await db.rows(sql`
-    select id, action, reason, detail, created_at,
+    select entry.id, action, reason, detail, entry.created_at,
       ${memberName('entry.moderator_id')} as moderator, ${memberName('entry.member_id')} as member
-    from audit_log entry
+    from audit_log entry ${joinViewer(viewer.id)}
     where (moderator_id = ${viewer.id} or (
         member_id is distinct from ${viewer.id}
         and not (action like 'quarantine%' and exists (
           select from reports join report_cases item on item.id = case_id
-          where reporter_id = entry.member_id and author_id = ${viewer.id}))))
+          where reporter_id = entry.member_id and not ${notAboutViewer}))))
       ${memberId ? sql`and member_id = ${memberId}` : empty}
-      ${after ? sql`and (created_at, id) < (${after[0]}, ${after[1]})` : empty}
-    order by created_at desc, id desc limit ${limit + 1}`);
+      ${after ? sql`and (entry.created_at, entry.id) < (${after[0]}, ${after[1]})` : empty}
+    order by entry.created_at desc, entry.id desc limit ${limit + 1}`);
   return toPage(rows, limit);
 }

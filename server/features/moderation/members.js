@@ -13,7 +13,7 @@ import { requireAdult } from '../profile/profile.js';
 import { audit } from './audit.js';
 import { fileSchema, lockOtherMember, memberFile } from './memberFile.js';
 import { impose, reinstate } from './sanctions.js';
-import { lockTarget, setWithholding } from './targets.js';
+import { lockTarget, notAboutViewer, setWithholding } from './targets.js';
 import { tell } from './tell.js';
 
 export const recordSchema = fileSchema.extend({
@@ -52,7 +52,7 @@ export async function readRecord({ db, clock }, moderator, memberId) {
         extract(year from age(${now.toISOString()}::date, member.birth_date)) as age,
         (select json_build_object('reports', count(*), 'dismissed', count(*) filter (where state = 'dismissed'))
           from reports join report_cases item on item.id = case_id
-          where reporter_id = member.id and author_id is distinct from viewer.id) as filed
+          where reporter_id = member.id and ${notAboutViewer}) as filed
       from members member ${joinViewer(moderator.id)} where member.id = ${memberId} and ${reachable}`),
   );
   return { ...member.file, ...member, membership: { ...member, state: membershipState(member, now) } };
@@ -97,7 +97,8 @@ async function releaseQuarantines(context, moderator, memberId) {
   const { db } = context;
   const cases = await db.rows(sql`
     select item.id, item.target_type, item.target_id from reports join report_cases item on item.id = case_id
-    where reporter_id = ${memberId} and quarantines and state = 'open' and author_id is distinct from ${moderator.id}
+    ${joinViewer(moderator.id)}
+    where reporter_id = ${memberId} and quarantines and state = 'open' and ${notAboutViewer}
     order by item.target_id`);
   for (const reportCase of cases) {
     await lockTarget(context, reportCase.targetId);

@@ -10,12 +10,11 @@ import { fileSchema, memberFile, memberName, nameSchema } from './memberFile.js'
 import { takeDownProfile } from './photos.js';
 import { alreadyDecided } from './queues.js';
 import { impose, isSanction } from './sanctions.js';
-import { lockTarget, setWithholding } from './targets.js';
+import { lockTarget, notAboutViewer, setWithholding } from './targets.js';
 import { tell } from './tell.js';
 
 const REPORTS_SHOWN = 20;
 
-const notAboutViewer = sql`item.author_id is distinct from viewer.id`;
 const firstReport = (column) => sql`(select ${column} from reports where reports.id = item.id)`;
 
 const columns = sql`
@@ -62,6 +61,11 @@ async function lockCase(context, moderator, reportId) {
   return found(await context.db.row(read));
 }
 
+/** Wrong details of a place call for an edit, not for its removal. */
+const asksOnlyForCorrection = async ({ db }, { id, targetType }) =>
+  targetType === 'place' &&
+  !(await db.row(sql`select id from reports where case_id = ${id} and reason <> 'wrong_details' limit 1`));
+
 async function decide(context, moderator, reportId, decision) {
   const { db, clock } = context;
   const { action, reason } = decision;
@@ -72,7 +76,8 @@ async function decide(context, moderator, reportId, decision) {
   const upheld = action !== 'reject';
   // A member is hidden by a suspension, which they can appeal. The content of a profile is its photo and bio.
   const aboutMember = targetType === 'user';
-  const removes = upheld && (decision.removeContent ?? !aboutMember);
+  const removes =
+    upheld && (decision.removeContent ?? !(aboutMember || (await asksOnlyForCorrection(context, reportCase))));
   await db.rows(sql`
     update report_cases set state = ${upheld ? 'actioned' : 'dismissed'}, decided_at = ${clock.now()} where id = ${id}`);
   await setWithholding(context, reportCase, removes && !aboutMember);

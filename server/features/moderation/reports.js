@@ -51,6 +51,9 @@ export function fileReport(context, viewer, { targetType: namedType, targetId, r
         quarantines = known.quarantines or excluded.quarantines
       returning id, target_type, target_id, reason, created_at`);
 
+    await db.rows(sql`
+      insert into report_parties (case_id, member_id)
+      select ${reportCase.id}, unnest(${evidence.partyIds ?? []}::uuid[]) on conflict do nothing`);
     if (report.id === newId) {
       const snapshot = await takeSnapshot(context, report.id, evidence);
       await db.rows(sql`update reports set snapshot = ${snapshot} where id = ${report.id}`);

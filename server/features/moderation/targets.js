@@ -5,6 +5,10 @@ const SUBJECTS_OF = { story: ['post'], comment: ['comment', 'place_comment'] };
 
 const subjectOf = ({ features }, type) => features.find((feature) => feature.subjects?.[type])?.subjects[type];
 
+/** An SQL condition: the case `item` is not about the moderator `viewer`. */
+export const notAboutViewer = sql`(item.author_id is distinct from viewer.id
+  and not exists (select from report_parties where case_id = item.id and member_id = viewer.id))`;
+
 /** What the owning feature knows of a thing, if it ever reached the reporter. */
 export async function findEvidence(context, reporter, { targetType, targetId }) {
   for (const type of SUBJECTS_OF[targetType] ?? [targetType]) {

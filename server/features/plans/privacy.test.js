@@ -6,10 +6,11 @@ import { befriend, say } from '../../testing/chat.js';
 import { decide, readAll, report, sanction } from '../../testing/moderation.js';
 import { guestNames, makeCohost, noticesOf, preparePlans, refusal, statusOf } from '../../testing/plans.js';
 import { startTestServer } from '../../testing/server.js';
+import { exportPlans } from './reading.js';
 
 const server = await startTestServer();
 after(server.stop);
-const { moderator, place, hostPlan, joinAll } = await preparePlans(server);
+const { moderator, place, inHours, hostPlan, joinAll } = await preparePlans(server);
 const SECRET = 'Behind the blue boathouse';
 
 async function sees(member, plan) {
@@ -244,4 +245,29 @@ test('the purge removes a deleted host’s plans and their chats', async () => {
   server.clock.advance({ days: 31 });
   await server.sweep();
   for (const path of [plan.path, `/conversations/${plan.id}`]) assert.equal((await guest.try.get(path)).status, 404);
+});
+
+test('a blocked guest cannot learn a plan’s new time from their export', async () => {
+  const [host, guest] = await joinAll('Host', 'Guest');
+  const plan = await hostPlan(host, {}, [guest]);
+  const exportedStart = async () => (await exportPlans(server.context, guest.id)).planAttendance[0].startsAt;
+  assert.equal((await exportedStart()).toISOString(), plan.startsAt);
+  await host.put(`/blocks/${guest.id}`);
+  await host.patch(plan.path, { startsAt: inHours(96), endsAt: inHours(99) });
+  assert.equal(await exportedStart(), null);
+});
+
+test('a moderator who co-hosts a plan never sees a report about it, even after stepping down', async () => {
+  const [host, guest] = await joinAll('Host', 'Guest');
+  const cohost = await server.joinAsModerator();
+  const plan = await hostPlan(host, {}, [guest, cohost]);
+  await makeCohost(host, plan, cohost);
+  const filed = await report(guest, 'plan', plan.id);
+  await cohost.delete(`${plan.path}/attendance`);
+
+  const seesCase = async (reader) => (await readAll(reader, '/moderation/reports')).some(({ id }) => id === filed.id);
+  assert.deepEqual([await seesCase(moderator), await seesCase(cohost)], [true, false]);
+  assert.equal((await cohost.get(`/moderation/members/${guest.id}`)).filed.reports, 0);
+  assert.equal((await decide(cohost, 'reports', filed, 'reject')).status, 404);
+  assert.equal((await decide(moderator, 'reports', filed, 'reject')).status, 200);
 });

@@ -138,13 +138,15 @@ export const listCommitments = (context, viewer, query) =>
     sql`${viewerTakesPart} and not plan.withheld`,
   ]);
 
+/** A plan that no longer shows has no time here, or a blocked guest could learn where its host has moved it. */
 export const exportPlans = async ({ db }, memberId) => ({
   plansHosted: await db.rows(sql`
     select plan.id, title, places.name as place, starts_at, ends_at, plan.description, capacity, audience,
       needs_approval, newcomer_friendly, bring, photo_rule, meeting_point, cancelled_at, cancel_reason, plan.created_at
     from plans plan join places on places.id = place_id where host_id = ${memberId} order by starts_at`),
   planAttendance: await db.rows(sql`
-    select plan_id, places.name as place, starts_at, seat.status, invitation, note, unlisted, all_well
-    from plan_members seat join plans plan on plan.id = plan_id join places on places.id = place_id
-    where member_id = ${memberId} order by starts_at`),
+    select plan_id, places.name as place, case when ${viewerTakesPart} or ${canSeePlan} then starts_at end as starts_at,
+      mine.status, invitation, note, unlisted, all_well
+    from plan_members mine join plans plan on plan.id = plan_id join places on places.id = place_id ${joinViewer(memberId)}
+    where member_id = viewer.id order by mine.turn`),
 });

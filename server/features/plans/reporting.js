@@ -37,7 +37,8 @@ export async function evidence(context, reporter, planId) {
   const surrounding = await db.rows(sql`
     select ${plan.hostId}::uuid as author_id, text, replaced_at as created_at, false as reported
     from plan_wordings where plan_id = ${planId} order by replaced_at limit 20`);
-  return { authorId: plan.hostId, text: wordingOf(plan), mediaIds: [], surrounding };
+  const partyIds = await membersWith(context, plan, ['host']);
+  return { authorId: plan.hostId, partyIds, text: wordingOf(plan), mediaIds: [], surrounding };
 }
 
 export async function withhold(context, planId, withheld) {

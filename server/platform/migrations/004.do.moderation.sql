@@ -28,6 +28,14 @@ create index on report_cases ((not urgent), created_at, id) where state = 'open'
 create index on report_cases (decided_at, id) where state <> 'open' and not evidence_erased;
 create index on report_cases (author_id);
 
+-- Those besides its author who answer for the item, such as co-hosts. As moderators they never see the case.
+create table report_parties (
+  case_id uuid not null references report_cases on delete cascade,
+  member_id uuid not null references members on delete cascade,
+  primary key (case_id, member_id)
+);
+create index on report_parties (member_id);
+
 create table reports (
   id uuid primary key default gen_random_uuid(),
   case_id uuid not null references report_cases on delete cascade,
