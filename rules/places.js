@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { COUNTRY_CODES } from './countries.js';
 import { clientId, id } from './fields.js';
 import { line, text } from './text.js';
+import { toWallClock } from './wallClock.js';
 
 export const PLACE_TYPES = ['beach', 'resort', 'campground', 'club', 'hot_spring', 'sauna'];
 export const PLACE_DESCRIPTION_MAX = 2000;
@@ -16,6 +17,21 @@ export const countryCode = z
 
 const degrees = (limit, error) => z.number(error).min(-limit, error).max(limit, error);
 export const credit = line({ max: 200 });
+
+export const UNKNOWN_ZONE = 'Enter a time zone such as Europe/Lisbon.';
+
+function isTimeZone(name) {
+  try {
+    return Boolean(toWallClock(0, name));
+  } catch {
+    return false;
+  }
+}
+
+const timeZone = z
+  .string(UNKNOWN_ZONE)
+  .regex(/^\w+\/[\w/-]+$/, UNKNOWN_ZONE)
+  .refine(isTimeZone, UNKNOWN_ZONE);
 
 export const placeFields = {
   name: line({ min: 2, max: 120 }),
@@ -40,7 +56,7 @@ export const suggestionBody = z.strictObject({
   countryCode,
 });
 
-const anyOfPlace = z.strictObject({ ...placeFields, confirmed: z.boolean() }).partial();
+const anyOfPlace = z.strictObject({ ...placeFields, timeZone, confirmed: z.boolean() }).partial();
 export const placeBody = withWholePoint(anyOfPlace.required({ name: true, type: true }));
 export const placePatch = withWholePoint(anyOfPlace);
 
@@ -57,6 +73,7 @@ export const placeEditorForm = z.object({
   lat: typedDegrees(placeFields.lat),
   lng: typedDegrees(placeFields.lng),
   countryCode: countryCode.optional(),
+  timeZone: z.preprocess((typed) => typed.trim() || undefined, timeZone.optional()),
   confirmed: z.boolean(),
 });
 

@@ -38,8 +38,17 @@ export const useSuggestionForm = (countryCode) =>
 /** Saving a suggestion also approves it. */
 export function usePlaceEditorForm(place) {
   const { name = '', type = null, description = '', countryCode, lat, lng, status } = place ?? {};
-  const confirmed = status === 'published' ? place.confirmed : true;
-  const defaults = { name, type, description, countryCode, confirmed, lat: String(lat ?? ''), lng: String(lng ?? '') };
+  const confirmed = !place || status === 'pending' || place.confirmed;
+  const defaults = {
+    name,
+    type,
+    description,
+    countryCode,
+    confirmed,
+    timeZone: '',
+    lat: String(lat ?? ''),
+    lng: String(lng ?? ''),
+  };
 
   async function save(values) {
     if (!place) return api.post('/places', values);

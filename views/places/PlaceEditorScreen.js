@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { GalleryCard } from '../../components/places/GalleryCard';
 import { PlaceBasicsFields } from '../../components/places/PlaceBasicsFields';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
@@ -29,9 +30,18 @@ function Editor({ place }) {
       />
       <FormTextField {...degrees} name="lat" label={t('fields.lat')} />
       <FormTextField {...degrees} name="lng" label={t('fields.lng')} hint={t('fields.pointHint')} />
+      <FormTextField
+        form={form}
+        name="timeZone"
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('fields.timeZone')}
+        placeholder={place?.timeZone ?? t('fields.fromPoint')}
+        hint={t('fields.timeZoneHint')}
+      />
       <FormSwitchRow form={form} name="confirmed" label={t('fields.confirmed')} hint={t('fields.confirmedHint')} />
       <Button
-        label={t(place?.status === 'published' ? 'save' : 'editor.publish')}
+        label={t(place && place.status !== 'pending' ? 'save' : 'editor.publish')}
         busy={form.saving}
         onPress={form.submit}
       />
@@ -45,7 +55,11 @@ export function PlaceEditorScreen({ route }) {
   const query = usePlace(placeId);
   return (
     <Screen title={t(placeId ? 'editor.edit' : 'editor.add')}>
-      <ScrollBody>{placeId && !query.data ? <QueryStatus query={query} /> : <Editor place={query.data} />}</ScrollBody>
+      <ScrollBody>
+        {placeId && !query.data ? <QueryStatus query={query} /> : <Editor place={query.data} />}
+        {/* A withheld place has no page on which to take out a reported picture. */}
+        {query.data?.status === 'withheld' && <GalleryCard place={query.data} />}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { found } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { mediaCard, mediaSchema } from '../media/attachments.js';
 import { joinViewer } from '../members/visibility.js';
-import { pictureIsShown, placeIsShown } from './visibility.js';
+import { pictureIsShown, placeIsShown, placeOpens } from './visibility.js';
 
 const GALLERY_MAX = 40;
 
@@ -22,7 +22,7 @@ export const placeSchema = z.object({
   lng: z.number().nullable(),
   timeZone: z.string().nullable(),
   description: z.string(),
-  status: z.enum(['pending', 'published']),
+  status: z.enum(['pending', 'published', 'withheld']),
   confirmed: z.boolean(),
   credit: z.string().nullable(),
   ratingAvg: z.number().nullable(),
@@ -61,11 +61,17 @@ export async function readPlace(context, viewer, placeId) {
   const [place] = await selectPlaces(
     context,
     viewer,
-    sql`place.id = ${placeId} and (${placeIsShown('place')}
-      or (place.status = 'pending' and (viewer.role = 'moderator' or place.suggested_by = viewer.id)))`,
+    sql`place.id = ${placeId} and (${placeOpens('place')} or (place.status = 'pending' and place.suggested_by = viewer.id))`,
   );
   return found(place);
 }
+
+/** For a report: the place's words, and the gallery as the reporter sees it. */
+export const placeEvidence = ({ db }, reporter, placeId) =>
+  db.row(sql`
+    select null as author_id, place.name || E'\\n' || place.description as text, '[]'::json as surrounding,
+      array(select media.id from ${gallery} order by picture.created_at desc, picture.id limit ${GALLERY_MAX}) as media_ids
+    from places place ${joinViewer(reporter.id)} where place.id = ${placeId} and place.status <> 'pending'`);
 
 export async function listPlaces(context, viewer, { country, cursor, limit }) {
   const after = readCursor(cursor);

@@ -1,21 +1,28 @@
-import { suggestionBody } from '../../../rules/places.js';
+import { suggestionBody, UNKNOWN_ZONE } from '../../../rules/places.js';
 import { fieldsOf } from '../../http/errors.js';
 import { spend } from '../../platform/allowances.js';
 import { sql } from '../../platform/database/index.js';
 import { found, invalid } from '../../platform/errors.js';
 import { audit } from '../moderation/audit.js';
-import { countryAt, timeZoneAt } from './geography.js';
+import { countryAt, timeZoneAfterMove } from './geography.js';
 
-/** A country that is given wins, because the borders that we look up are simplified. */
-function locate({ lat, lng, countryCode }) {
+/** A country or zone that is given wins, because the borders that we look up are simplified. */
+function locate({ lat, lng, countryCode, timeZone }, before) {
   const country = countryCode ?? countryAt({ lat, lng });
   if (!country) throw invalid({ countryCode: 'This point lies in no country. Check it, or choose the country.' });
-  return { countryCode: country, timeZone: timeZoneAt({ lat, lng }) };
+  return { countryCode: country, timeZone: timeZone ?? timeZoneAfterMove(before, { lat, lng }) };
+}
+
+/** The database reads plans by their place's zone, so it must know the name too. */
+async function requireKnownZone({ db }, { timeZone }) {
+  if (!timeZone || (await db.row(sql`select name from pg_timezone_names where name = ${timeZone}`))) return;
+  throw invalid({ timeZone: UNKNOWN_ZONE });
 }
 
 async function publishPlace(context, moderator, body) {
   const { db, clock } = context;
   const { name, type, description = '', lat, lng, confirmed = true } = body;
+  await requireKnownZone(context, body);
   const { countryCode, timeZone } = locate(body);
   const { id } = await db.row(sql`
     insert into places (name, type, description, lat, lng, country_code, time_zone, confirmed, status, created_at)
@@ -50,8 +57,9 @@ export function editPlace(context, moderator, placeId, changes) {
     const place = found(
       await db.row(sql`select * from places where id = ${placeId} and status <> 'removed' for no key update`),
     );
+    await requireKnownZone(context, changes);
     const moved = changes.lat !== undefined && (changes.lat !== place.lat || changes.lng !== place.lng);
-    const next = { ...place, ...changes, ...(moved && locate(changes)) };
+    const next = { ...place, ...changes, ...(moved && locate(changes, place)) };
     await db.rows(sql`
       update places set name = ${next.name}, type = ${next.type}, description = ${next.description}, lat = ${next.lat},
         lng = ${next.lng}, country_code = ${next.countryCode}, time_zone = ${next.timeZone}, confirmed = ${next.confirmed}
@@ -60,13 +68,15 @@ export function editPlace(context, moderator, placeId, changes) {
   });
 }
 
-export const setRemoved = ({ db }, placeId, removed) =>
-  db.row(sql`
-    update places set status = ${removed ? 'removed' : 'published'} where id = ${placeId} and status <> 'pending'
-    returning id`);
+const setStatus = ({ db }, placeId, status, earlier) =>
+  db.row(sql`update places set status = ${status} where id = ${placeId} and status = any (${earlier}) returning id`);
+
+/** Deciding a report never brings back a place that a moderator removed. */
+export const withholdPlace = (context, placeId, withheld) =>
+  setStatus(context, placeId, withheld ? 'withheld' : 'published', ['published', 'withheld']);
 
 export const removePlace = (context, moderator, placeId) =>
   context.transaction(async (context) => {
-    found(await setRemoved(context, placeId, true));
+    found(await setStatus(context, placeId, 'removed', ['published', 'withheld', 'removed']));
     await audit(context, moderator.id, 'place_removed', { subjectId: placeId });
   });

@@ -3,6 +3,12 @@ import { iso1A2Code } from '@rapideditor/country-coder';
 
 export const timeZoneAt = ({ lat, lng }) => zoneAt(lat, lng);
 
+/** A zone that was set by hand beside a border stays, unless the point moves to where the look-up gives another. */
+export function timeZoneAfterMove(before, point) {
+  const zone = timeZoneAt(point);
+  return before?.timeZone && timeZoneAt(before) === zone ? before.timeZone : zone;
+}
+
 // The borders that we look up reach far out to sea, where time zones have no names.
 const isOpenSea = (point) => timeZoneAt(point).startsWith('Etc/');
 

@@ -1,22 +1,19 @@
 import { sql } from '../../platform/database/index.js';
 import { commentSubject, deleteCommentsOf, purgeDeletedComments } from './comments.js';
+import { placeEvidence } from './directory.js';
 import { forgetExpiredDropIns } from './dropIns.js';
-import { setRemoved } from './editing.js';
+import { withholdPlace } from './editing.js';
 import { importCommand } from './import/command.js';
 import { reviewRoutes } from './reviewRoutes.js';
 import { directoryRoutes } from './routes.js';
 import { loadStarterDirectory } from './starter/load.js';
-import { pictureIsLive, placeIsShown } from './visibility.js';
+import { pictureIsLive, placeIsShown, placeOpens } from './visibility.js';
 import { visitRoutes } from './visitRoutes.js';
 
 const placeSubject = {
   visible: (id) => sql`exists (select from places place where place.id = ${id} and ${placeIsShown('place')})`,
-  evidence: ({ db }, _reporter, id) =>
-    db.row(sql`
-      select null as author_id, name || E'\\n' || description as text, '[]'::json as surrounding,
-        array(select id from media where subject_id = places.id and erase_after is null) as media_ids
-      from places where id = ${id} and status <> 'pending'`),
-  withhold: setRemoved,
+  evidence: placeEvidence,
+  withhold: withholdPlace,
 };
 
 export const places = {
@@ -29,7 +26,7 @@ export const places = {
   showsMedia: () => sql`exists (
     select from place_pictures picture join places place on place.id = picture.place_id
     where picture.media_id = media.id and ${pictureIsLive('media')} and (
-      (picture.offered_by is null and ${placeIsShown('place')})
+      (picture.offered_by is null and ${placeOpens('place')})
       or (picture.status = 'pending' and viewer.role = 'moderator')))`,
 
   exportData: async ({ db }, memberId) => ({

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import { PLACE_TYPES } from '../../../rules/places.js';
 import { upload, write } from '../../audit/community.js';
+import { decide, readAll, report } from '../../testing/moderation.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -130,4 +131,56 @@ test('the index is sent again only when it has changed, as by a report', async (
   await ana.post('/reports', { targetType: 'place', targetId: id, reason: 'other' });
   assert.ok(!(await changes(ana)).id.includes(id));
   assert.deepEqual([(await ana.try.get(path)).status, (await ben.try.get(path)).status], [404, 200]);
+});
+
+const opens = async (member, place) => (await member.try.get(place.path)).status === 200;
+
+test('upholding wrong details keeps the place, and its reporter gets it back', async () => {
+  const place = await addPlace();
+  const filed = await report(ana, 'place', place.id, 'wrong_details');
+  assert.deepEqual([await opens(ana, place), await opens(ben, place)], [false, true]);
+  await decide(moderator, 'reports', filed, 'approve');
+  assert.deepEqual([await opens(ana, place), await opens(ben, place)], [true, true]);
+});
+
+test('a place in quarantine shows its offered pictures to the moderator, who can take one out and keep the place', async () => {
+  const place = await addPlace();
+  const [author, mediaId] = await server.join().then(async (member) => [member, await upload(member)]);
+  await write(author, '/posts', { text: '', mediaIds: [mediaId], placeId: place.id });
+  await author.post(`${place.path}/gallery`, { mediaId });
+  const offer = (await readAll(moderator, '/moderation/gallery')).find(({ media }) => media.id === mediaId);
+  await decide(moderator, 'gallery', offer, 'approve');
+
+  const filed = await report(ana, 'place', place.id, 'minor');
+  assert.equal(await opens(ben, place), false);
+  const { snapshot } = (await readAll(moderator, '/moderation/reports')).find(({ id }) => id === filed.id);
+  assert.equal(snapshot.media[0].id, mediaId);
+  assert.equal((await moderator.get(place.path)).status, 'withheld');
+  await moderator.delete(`${place.path}/gallery/${mediaId}`);
+  await decide(moderator, 'reports', filed, 'approve', { removeContent: false });
+  assert.deepEqual((await ben.get(place.path)).mediaIds, []);
+});
+
+test('a place removed by a report can be restored, but no report brings back one that a moderator removed', async () => {
+  const place = await addPlace();
+  const filed = await report(ana, 'place', place.id, 'spam');
+  await decide(moderator, 'reports', filed, 'approve');
+  assert.equal(await opens(ben, place), false);
+  await moderator.post(`/moderation/reports/${filed.id}/restore`, { reason: 'It is real.' });
+  assert.equal(await opens(ben, place), true);
+
+  await moderator.delete(place.path);
+  await decide(moderator, 'reports', await report(ana, 'place', place.id, 'minor'), 'reject');
+  assert.equal(await opens(ben, place), false);
+});
+
+test('a moderator can set the zone, which stays until the point moves to another', async () => {
+  const { path } = await addPlace();
+  const zoneAfter = async (changes) => (await moderator.patch(path, changes), (await ana.get(path)).timeZone);
+  assert.equal(await zoneAfter({ timeZone: 'Europe/Warsaw' }), 'Europe/Warsaw');
+  assert.equal(await zoneAfter({ lat: 52.45, lng: 13.18 }), 'Europe/Warsaw');
+  assert.equal(await zoneAfter({ lat: 37.1, lng: -8.68 }), 'Europe/Lisbon');
+  for (const timeZone of ['Europe/Atlantis', 'europe/lisbon', '+01:00', 'SystemV/AST4']) {
+    assert.ok((await moderator.try.patch(path, { timeZone })).body.fields.timeZone, timeZone);
+  }
 });

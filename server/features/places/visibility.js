@@ -2,8 +2,14 @@ import { raw, sql } from '../../platform/database/index.js';
 import { found } from '../../platform/errors.js';
 import { canSee, joinViewer, notReported } from '../members/visibility.js';
 
-/** An SQL condition: `viewer` can open the row of `places` with this alias. */
-export const placeIsShown = (place) => sql`(${raw(place)}.status = 'published' and ${notReported(`${place}.id`)})`;
+/** An SQL condition: `viewer` is shown the row of `places` with this alias. A reporter gets it back once reviewed. */
+export const placeIsShown = (place) => sql`(${raw(place)}.status = 'published' and not exists (
+  select from reports join report_cases item on item.id = case_id
+  where reporter_id = viewer.id and reports.target_id = ${raw(place)}.id and item.state = 'open'))`;
+
+/** Moderators can also open what waits for them, in order to put it right. */
+export const placeOpens = (place) =>
+  sql`(${placeIsShown(place)} or (viewer.role = 'moderator' and ${raw(place)}.status <> 'removed'))`;
 
 /** The same for a row of `place_pictures` named `picture` and its row of `media`. */
 export const pictureIsShown = (media) => sql`(

@@ -7,8 +7,8 @@ create table places (
   lng double precision,
   time_zone text,
   description text not null default '',
-  -- A removed place keeps its row, because posts and plans point at it.
-  status text not null check (status in ('pending', 'published', 'removed')),
+  -- A removed place keeps its row, because posts and plans point at it. A withheld one is hidden by a report.
+  status text not null check (status in ('pending', 'published', 'withheld', 'removed')),
   -- Whether a moderator has checked the point.
   confirmed boolean not null default false,
   credit text,

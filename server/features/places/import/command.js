@@ -77,7 +77,7 @@ async function importPlaces(context, input) {
   await inBatches(changed, async (batch, done) => {
     await savePlaces(
       context,
-      batch.map(({ id, place }) => ({ id, ...place })),
+      batch.map(({ id, place, zone }) => ({ id, ...place, zone })),
     );
     if (changed.length > BATCH) context.print(`Saved ${done} of ${changed.length} places…`);
   });

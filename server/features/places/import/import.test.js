@@ -150,3 +150,21 @@ if (process.env.SAMPLES_DIR) {
     assert.match(await sample('overpass-format-sample.json'), /no nudism tag[^]*0 imported .* 6 skipped/);
   });
 }
+
+test('a starter place is updated, not repeated, and keeps its description and a zone that was set by hand', async () => {
+  await server.db.rows(sql`
+    insert into places (name, type, description, country_code, lat, lng, time_zone, status, created_at)
+    values ('Cala N', 'beach', 'Dark sand', 'ES', 28.06, -16.61, 'Europe/Madrid', 'published', ${server.clock.now()})`);
+  const list =
+    'name,lat,lng,type\nHotel Cala Ñ,28.05,-16.6,resort\nPlaya Cala Ñ,28.05,-16.6,beach\nCala Ñ,28.4,-16.5,beach';
+  assert.match(await importText(list), /2 added, 1 updated/);
+  assert.match(await importText(list), /0 added, 0 updated, 3 unchanged/);
+  assert.deepEqual(await server.db.rows(sql`select name, time_zone from places where description = 'Dark sand'`), [
+    { name: 'Playa Cala Ñ', timeZone: 'Europe/Madrid' },
+  ]);
+});
+
+test('a GeoJSON coordinate that is missing or is no number is named as the file has it', async () => {
+  const features = [point(18.06, null, { name: 'Sjö' }), point('east', 59.33, { name: 'Vik' })];
+  assert.match(await importText(JSON.stringify({ features })), /feature 1: lat is empty[^]*feature 2: lng "east"/);
+});

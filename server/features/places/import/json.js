@@ -25,12 +25,15 @@ function middle(numbers) {
   return (least + most) / 2;
 }
 
-/** A point as it is; of a line or an area, the middle of its bounds. */
+/** A point as it is; of a line or an area, the middle of its bounds. What is no number is passed on, to be refused. */
 function pointOf(coordinates) {
   const positions = (nested) => (Array.isArray(nested[0]) ? nested.filter(Array.isArray).flatMap(positions) : [nested]);
   const all = Array.isArray(coordinates) ? positions(coordinates) : [];
   if (all.length === 0) return undefined;
-  const along = (axis) => middle(all.map((position) => Number(position[axis] ?? NaN)));
+  function along(axis) {
+    const values = all.map((position) => position[axis] ?? '');
+    return values.find((value) => value === '' || Number.isNaN(Number(value))) ?? middle(values.map(Number));
+  }
   return { lng: along(0), lat: along(1) };
 }
 
