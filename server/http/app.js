@@ -23,6 +23,12 @@ const contentSecurityPolicy = {
   },
 };
 
+/** Many clients name a content type on every call, which Fastify would refuse when there is nothing to parse. */
+function ignoreTypeOfEmptyBody({ headers }, _reply, done) {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) delete headers['content-type'];
+  done();
+}
+
 export async function buildHttpApp(context) {
   const { config, log, db } = context;
   const app = Fastify({
@@ -39,6 +45,7 @@ export async function buildHttpApp(context) {
   app.setSerializerCompiler(({ schema }) => compileSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' })));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  app.addHook('onRequest', ignoreTypeOfEmptyBody);
   if (log.isLevelEnabled('info')) {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
       log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
