@@ -13,10 +13,6 @@ export const firstMessage = text({ min: 1, max: FIRST_MESSAGE_MAX_CHARACTERS });
 
 export const requestBody = z
   .strictObject({ kind: z.enum(REQUEST_KINDS, 'Use friend or chat.'), toId: id, firstMessage: firstMessage.optional() })
-  .refine((body) => body.kind !== 'chat' || body.firstMessage !== undefined, {
-    path: ['firstMessage'],
-    error: 'Write a first message.',
-  })
   .refine((body) => body.kind !== 'friend' || body.firstMessage === undefined, {
     path: ['firstMessage'],
     error: 'A friend request carries no message.',

@@ -58,7 +58,7 @@ async function storeRequest(context, viewer, { kind, toId, firstMessage = null }
   const request = await context.db.row(sql`
     insert into requests (kind, from_id, to_id, conversation_id, first_message, created_at)
     values (${kind}, ${viewer.id}, ${toId}, ${conversationId}, ${firstMessage}, ${context.clock.now()}) returning *`);
-  if (kind === 'chat') await storeFirstMessage(context, request);
+  if (firstMessage) await storeFirstMessage(context, request);
   return request;
 }
 

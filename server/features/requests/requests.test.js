@@ -43,6 +43,17 @@ test('a request arrives live with enough about its sender to decide', async () =
   assert.deepEqual(await ben.get('/conversations/unread'), { messages: 0, requests: 1 });
 });
 
+test('a chat request may leave out its first message', async () => {
+  const [ana, ben] = await strangers();
+  const { id, conversationId } = await ana.post('/requests', { kind: 'chat', toId: ben.id });
+  const stateOfChat = async () => (await ana.get(`/conversations/${conversationId}`)).state;
+  assert.equal(await stateOfChat(), 'requested');
+
+  await ben.post(`/requests/${id}/accept`);
+  assert.equal(await stateOfChat(), 'open');
+  assert.deepEqual(await messagesOf(ben, conversationId), []);
+});
+
 test('until it is accepted nothing more can be sent, and no typing or read tick passes', async () => {
   const [ana, ben] = await strangers();
   const { id: requestId, conversationId: id } = await askToChat(ana, ben);
