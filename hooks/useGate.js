@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { watchConnection } from '../services/ConnectionService';
+import { deviceFiles } from '../services/media/deviceFiles';
 import { memberServices } from '../services/memberServices';
 import { refresh } from '../services/QueryService';
 import { SessionService } from '../services/SessionService';
@@ -16,6 +17,7 @@ export function useGate() {
   const gate = ready && (token ? account.data?.gate : 'signedOut');
 
   useEffect(() => {
+    deviceFiles.clearLeftovers();
     SessionService.restore();
     return watchConnection();
   }, []);

@@ -59,8 +59,13 @@ export const deviceFiles = {
     return { uri: file.uri, release: () => erase(file) };
   },
 
+  /** Call at start-up: an app that was ended abruptly has not erased what it borrowed, such as view-once media. */
+  clearLeftovers() {
+    for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+  },
+
   async wipe() {
     erase(keptFolder());
-    for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+    deviceFiles.clearLeftovers();
   },
 };

@@ -53,5 +53,8 @@ export const deviceFiles = {
 
   download: async (response) => lend(await response.blob()),
 
+  // What a page borrows goes with the page.
+  clearLeftovers() {},
+
   wipe: () => clear(kept),
 };

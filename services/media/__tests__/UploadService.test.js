@@ -2,6 +2,7 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { wipeAccountStores } from '../../../stores/accountStores';
 import { useSessionStore } from '../../../stores/sessionStore';
+import { deviceFiles } from '../deviceFiles';
 import { UploadService } from '../UploadService';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
@@ -60,4 +61,13 @@ test('signing out erases kept and picked files, and a file that is gone is not r
   expect(exist()).toEqual([false, false]);
   expect((await UploadService.upload(kept).catch((error) => error)).temporary).toBe(false);
   expect(upload).not.toHaveBeenCalled();
+});
+
+test('start-up erases view-once media that a crash left behind, and keeps what waits to be sent', async () => {
+  const kept = await UploadService.keep(await pickedPhoto());
+  const viewed = await deviceFiles.download(new Response('pixels', { headers: { 'content-type': 'image/webp' } }));
+  const exist = () => [viewed, kept].map(({ uri }) => new File(uri).exists);
+  expect(exist()).toEqual([true, true]);
+  deviceFiles.clearLeftovers();
+  expect(exist()).toEqual([false, true]);
 });
