@@ -54,10 +54,10 @@ function withQuery(path, query = {}) {
   return given.length > 0 ? `${path}?${new URLSearchParams(given)}` : path;
 }
 
-async function call(method, path, body, { token = useSessionStore.getState().token } = {}) {
+/** The status and text of the answer, or the `failure` that kept it away. */
+async function exchange(method, path, body, token) {
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
-  let answer;
   try {
     const response = await fetch(serverAddress + path, {
       method,
@@ -65,13 +65,23 @@ async function call(method, path, body, { token = useSessionStore.getState().tok
       body: body && JSON.stringify(body),
       signal: patience.signal,
     });
-    answer = { status: response.status, text: await response.text(), token };
+    return { status: response.status, text: await response.text() };
   } catch {
-    throw noAnswer(patience.signal.aborted ? 'timeout' : 'offline');
+    return { failure: patience.signal.aborted ? 'timeout' : 'offline' };
   } finally {
     clearTimeout(timer);
   }
-  return readAnswer(answer);
+}
+
+/** A call ends with the session that made it, unless it is given a `token` of its own. */
+async function call(method, path, body, { token: ownToken } = {}) {
+  const token = ownToken ?? useSessionStore.getState().token;
+  const { failure, ...answer } = await exchange(method, path, body, token);
+  // Whoever has signed in since must neither be shown this answer nor be offered to try again.
+  const outlived = token && !ownToken && token !== useSessionStore.getState().token;
+  if (outlived) throw new ApiError(401, { code: 'unauthorized' });
+  if (failure) throw noAnswer(failure);
+  return readAnswer({ ...answer, token });
 }
 
 export const api = {
@@ -79,5 +89,5 @@ export const api = {
   post: (path, body) => call('POST', path, body),
   put: (path, body) => call('PUT', path, body),
   patch: (path, body) => call('PATCH', path, body),
-  delete: (path) => call('DELETE', path),
+  delete: (path, options) => call('DELETE', path, undefined, options),
 };

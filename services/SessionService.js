@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 
 import { loadAccountStores, wipeAccountStores } from '../stores/accountStores';
+import { dismissOverlays } from '../stores/overlayStore';
 import { storageKey } from '../stores/persistence';
 import { useSessionStore } from '../stores/sessionStore';
 import { api, apiEvents } from './ApiService';
@@ -15,14 +16,17 @@ export const storeAccount = (account) => queryClient.setQueryData(['me'], accoun
 /** Leaves the outboxes, in case the same member signs in again. */
 async function dropToken() {
   useSessionStore.setState({ token: null });
+  dismissOverlays();
   await tokenVault.erase();
   await Promise.all([forgetServerData(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 export const SessionService = {
   async restore() {
-    const [token] = await Promise.all([tokenVault.read(), loadAccountStores()]);
-    useSessionStore.setState({ token, restored: true });
+    const [token, owner] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(OWNER_KEY), loadAccountStores()]);
+    // The iOS keychain outlives the app, and installing it again must not open the last member's account.
+    if (!owner) await tokenVault.erase();
+    useSessionStore.setState({ token: owner && token, restored: true });
   },
 
   async begin(token) {
@@ -46,6 +50,12 @@ export const SessionService = {
     const telling = api.post('/auth/sign-out').catch(() => {});
     await SessionService.forget();
     await telling;
+  },
+
+  async deleteAccount() {
+    // The socket may hear first and end the session, and this answer must outlast that.
+    await api.delete('/me', { token: useSessionStore.getState().token });
+    await SessionService.forget();
   },
 };
 

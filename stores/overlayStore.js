@@ -16,3 +16,9 @@ export function confirm(question) {
     useOverlayStore.setState({ dialog: { ...question, answer } });
   });
 }
+
+/** A toast or a question can name someone, and its button acts as whoever is signed in. */
+export function dismissOverlays() {
+  useOverlayStore.getState().dialog?.answer(false);
+  useOverlayStore.setState({ toast: null });
+}

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { api } from '../../services/ApiService';
 import { saveFromServer } from '../../services/saveFile';
 import { SessionService } from '../../services/SessionService';
 import { confirm, showToast } from '../../stores/overlayStore';
@@ -9,11 +8,8 @@ import { confirm, showToast } from '../../stores/overlayStore';
 export function useMyData() {
   const download = useMutation({ mutationFn: () => saveFromServer('/me/export', 'my-data.zip', 'application/zip') });
   const deletion = useMutation({
-    mutationFn: () => api.delete('/me'),
-    async onSuccess() {
-      await SessionService.forget();
-      showToast(t('data:delete.done'));
-    },
+    mutationFn: SessionService.deleteAccount,
+    onSuccess: () => showToast(t('data:delete.done')),
   });
 
   async function askToDelete() {
