@@ -7,21 +7,25 @@ import { MenuSheet } from '../MenuSheet';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { RoundButton } from '../RoundButton';
 
-/** Block and Report, for a profile. After a block there is no profile left to stay on. */
-export function MemberSafetyMenu({ member }) {
+/**
+ * A screen's menu: its own `actions`, then Report and Block if it is about a `member`. After a block there is no
+ * screen left to stay on. Other props go to the button.
+ */
+export function MemberSafetyMenu({ member, title = member.displayName, actions = [], ...button }) {
   const { t } = useTranslation('people');
   const [sheet, setSheet] = useState(null);
   const block = useBlock();
   const goBack = useGoBack();
   const close = () => setSheet(null);
 
-  const actions = [
-    {
+  const rows = [
+    ...actions,
+    member && {
       icon: 'flag-outline',
       label: t(member.reported ? 'profile.reportAgain' : 'report'),
       onPress: () => setSheet('report'),
     },
-    {
+    member && {
       icon: 'ban-outline',
       label: t('block'),
       destructive: true,
@@ -32,13 +36,13 @@ export function MemberSafetyMenu({ member }) {
   return (
     <>
       <RoundButton
-        kind="onPhoto"
         icon="ellipsis-horizontal"
         label={t('profile.safety')}
         onPress={() => setSheet('menu')}
+        {...button}
       />
-      {sheet === 'menu' && <MenuSheet title={member.displayName} actions={actions} onClose={close} />}
-      {sheet === 'report' && (
+      {sheet === 'menu' && <MenuSheet title={title} actions={rows} onClose={close} />}
+      {sheet === 'report' && member && (
         <ReportSheet
           targetType="user"
           targetId={member.id}

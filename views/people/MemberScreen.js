@@ -50,7 +50,7 @@ function OtherMember({ memberId }) {
   return (
     <Screen sky>
       <HeroBar>
-        <MemberSafetyMenu member={member} />
+        <MemberSafetyMenu kind="onPhoto" member={member} />
       </HeroBar>
       <MemberPosts memberId={member.id} header={header} />
     </Screen>
