@@ -31,7 +31,11 @@ export function useComposer(conversationId, { replyTo, onReplied }) {
       if (first) await queuing;
       setText('');
       onReplied();
-      for (const attachment of others) await ChatService.send(conversationId, attachment);
+      for (const [index, attachment] of others.entries()) {
+        // If this one cannot be queued, pressing Send again must not repeat those that were.
+        setTray({ ...tray, files: files.slice(index + 1) });
+        await ChatService.send(conversationId, attachment);
+      }
       setTray(NO_TRAY);
     } catch (error) {
       showError(error);

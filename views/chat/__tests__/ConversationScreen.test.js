@@ -1,8 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { t } from 'i18next';
 
 import { ME, sampleConversation, sampleMessage } from '../../../jest/chatSamples';
 import { answerWith, renderScreen } from '../../../jest/render';
+import { ApiError } from '../../../services/ApiService';
 import { ChatService } from '../../../services/chat/ChatService';
+import { pickMedia } from '../../../services/media/picker';
+import { UploadService } from '../../../services/media/UploadService';
 import { queryClient } from '../../../services/QueryService';
 import { SocketService } from '../../../services/SocketService';
 import { countUnsentItems, wipeAccountStores } from '../../../stores/accountStores';
@@ -11,6 +15,7 @@ import { ConversationScreen } from '../ConversationScreen';
 jest.mock('../../../services/SocketService', () => ({
   SocketService: require('../../../services/memorySocket').createMemorySocket(),
 }));
+jest.mock('../../../services/media/picker', () => ({ pickMedia: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const { server } = SocketService;
@@ -63,6 +68,21 @@ test('a message that is too long is kept in the input and not sent', async () =>
   await write('x'.repeat(2003));
   expect(screen.getByText('Too long by 3')).toBeOnTheScreen();
   expect(countUnsentItems()).toBe(0);
+});
+
+test('when one of several photos cannot be queued, sending again does not repeat the others', async () => {
+  await open();
+  act(server.close);
+  pickMedia.mockResolvedValue(['one', 'two'].map((name) => ({ uri: `file:///${name}.jpg`, kind: 'photo' })));
+  const keep = jest.spyOn(UploadService, 'keep').mockImplementation(async (local) => local);
+  keep.mockImplementationOnce(async (local) => local).mockRejectedValueOnce(new ApiError(0, { code: 'offline' }));
+  fireEvent.press(screen.getByRole('button', { name: t('chat:composer.attach') }));
+  await act(async () => fireEvent.press(screen.getByText(t('chat:composer.library'))));
+
+  await write('');
+  expect(countUnsentItems()).toBe(1);
+  await write('');
+  expect(countUnsentItems()).toBe(2);
 });
 
 test('signing out leaves nothing for the next member to see or send', async () => {
