@@ -2,7 +2,7 @@ import EventEmitter from 'eventemitter3';
 import { t } from 'i18next';
 
 import { choiceOf } from '../rules/notifications';
-import { usePassingStore } from '../stores/chat/chatStores';
+import { NOTIFICATION_LIST, usePassingStore } from '../stores/chat/chatStores';
 import { nameConversation, summariseMessage } from '../utils/chat';
 import { describeNotification } from '../utils/notifications';
 import { api } from './ApiService';
@@ -43,12 +43,11 @@ async function announceMessage(message) {
 
 function announceEntry(entry) {
   const choice = choiceOf(entry.kind);
-  const onScreen = entry.subjectType === 'conversation' && entry.subjectId === usePassingStore.getState().onScreen;
-  if (onScreen || (choice && !readNotificationChoices()[choice])) return;
-
-  const notice = describeNotification(entry);
-  if (entry.subjectType === 'request') notice.params = { screen: 'Chats', params: { segment: 'requests' } };
-  notices.emit('notice', notice);
+  const { onScreen } = usePassingStore.getState();
+  const inSight =
+    onScreen === NOTIFICATION_LIST || (entry.subjectType === 'conversation' && entry.subjectId === onScreen);
+  if (inSight || (choice && !readNotificationChoices()[choice])) return;
+  notices.emit('notice', describeNotification(entry));
 }
 
 /** Notices inside the app, made from socket events. A notice is `{icon, text, preview, screen, params}`. */

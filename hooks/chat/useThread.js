@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { ChatService } from '../../services/chat/ChatService';
 import { EMPTY_THREAD, withReaction } from '../../services/chat/engine/timeline';
@@ -10,6 +9,7 @@ import { layOutRows } from '../../utils/chatRows';
 import { useAccount } from '../useAccount';
 import { CONVERSATIONS_KEY } from './useChatLists';
 import { useUnsent } from './useChatSignals';
+import { useOnScreen } from './useOnScreen';
 
 const fromList = (id) =>
   queryClient
@@ -26,12 +26,7 @@ export function useThread(id) {
   const older = useMutation({ mutationFn: () => ChatService.loadOlder(id), meta: { silent: true } });
 
   useEffect(() => ChatService.watch(id), [id]);
-  useFocusEffect(
-    useCallback(() => {
-      usePassingStore.setState({ onScreen: id });
-      return () => usePassingStore.setState(({ onScreen }) => ({ onScreen: onScreen === id ? null : onScreen }));
-    }, [id]),
-  );
+  useOnScreen(id);
 
   const { hasOlder, newSince, gone, error } = thread;
   // The list's copy is enough to write a message offline.

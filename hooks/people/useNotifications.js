@@ -4,6 +4,8 @@ import { useEffect, useState } from 'react';
 
 import { api } from '../../services/ApiService';
 import { queryClient } from '../../services/QueryService';
+import { NOTIFICATION_LIST } from '../../stores/chat/chatStores';
+import { useOnScreen } from '../chat/useOnScreen';
 import { usePagedQuery } from '../usePagedQuery';
 
 const UNREAD_KEY = ['notifications', 'unread'];
@@ -13,6 +15,7 @@ export const useUnreadNotifications = () =>
 
 /** Looking at the list reads it. What was unread keeps its mark for the visit, so that the member can tell what is new. */
 export function useNotifications() {
+  useOnScreen(NOTIFICATION_LIST);
   const list = usePagedQuery(['notifications', 'list'], '/notifications', {}, { meta: { offline: true } });
   const [markedIds, setMarkedIds] = useState([]);
   const { mutate: markRead } = useMutation({

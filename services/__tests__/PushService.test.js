@@ -1,7 +1,7 @@
 import { ME, sampleConversation, sampleMessage } from '../../jest/chatSamples';
 import { answerWith } from '../../jest/render';
 import { DEFAULT_NOTIFICATION_CHOICES } from '../../rules/notifications';
-import { usePassingStore } from '../../stores/chat/chatStores';
+import { NOTIFICATION_LIST, usePassingStore } from '../../stores/chat/chatStores';
 import { notificationChoicesQuery } from '../notificationChoices';
 import { PushService } from '../PushService';
 import { queryClient } from '../QueryService';
@@ -57,4 +57,9 @@ test('a request opens the inbox, unless requests are switched off or the service
   expect(await noticesFor(REQUEST, { choices: { requests: false } })).toEqual([]);
   PushService.unregister();
   expect(await noticesFor(REQUEST)).toEqual([]);
+});
+
+test('a notification is not announced over the list that shows it, but a message is', async () => {
+  expect(await noticesFor(REQUEST, { onScreen: NOTIFICATION_LIST })).toEqual([]);
+  expect(await noticesFor(MESSAGE, { onScreen: NOTIFICATION_LIST })).toHaveLength(1);
 });

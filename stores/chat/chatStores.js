@@ -51,5 +51,7 @@ export const useOutboxStore = createAccountStore(
 /** Recent conversations, which can be read offline. */
 export const useHistoryStore = createAccountStore('chatHistory', { threads: {} }, { storage: gatheringStorage() });
 
-/** What is true only for the moment. `onScreen` is the id of the conversation in front of the member. */
+export const NOTIFICATION_LIST = 'notifications';
+
+/** What is true only for the moment. `onScreen` is a conversation's id or `NOTIFICATION_LIST`, while that is in front. */
 export const usePassingStore = create(() => ({ typing: [], progress: {}, wishedReactions: {}, onScreen: null }));
