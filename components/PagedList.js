@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { size, space } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useInsets';
@@ -11,8 +11,14 @@ import { Stack } from './Stack';
 const idOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
 
-/** A list from `usePagedQuery`, with its loading, failed and empty states. `empty` holds `EmptyCard`'s props. */
-export function PagedList({ query, items = query.items, header, empty, footSpace = 0, onRefresh, ...props }) {
+const RecyclingList = (props) => <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+
+/**
+ * A list from `usePagedQuery`, with its loading, failed and empty states. `empty` holds `EmptyCard`'s props.
+ * Set `reorders` if rows change places: a recycled row moves on screen, but not for the Tab key or a screen reader.
+ */
+export function PagedList({ query, items = query.items, header, empty, footSpace = 0, reorders, onRefresh, ...props }) {
+  const List = reorders ? FlatList : RecyclingList;
   const [pulled, setPulled] = useState(false);
   const paddingBottom = useBottomClearance() + space.lg + footSpace;
 
@@ -27,7 +33,7 @@ export function PagedList({ query, items = query.items, header, empty, footSpace
 
   return (
     <View style={styles.column}>
-      <FlashList
+      <List
         data={items}
         keyExtractor={idOf}
         refreshing={pulled}
@@ -36,7 +42,6 @@ export function PagedList({ query, items = query.items, header, empty, footSpace
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: space.gutter, paddingBottom }}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}

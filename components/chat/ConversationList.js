@@ -53,7 +53,7 @@ export function ConversationList({ waiting, onReview }) {
       />
     ),
   };
-  return <PagedList query={conversations} header={notices} renderItem={renderRow} {...onlyTheGroup} />;
+  return <PagedList reorders query={conversations} header={notices} renderItem={renderRow} {...onlyTheGroup} />;
 }
 
 const styles = StyleSheet.create({ footer: { paddingTop: space.md } });
