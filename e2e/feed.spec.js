@@ -1,6 +1,8 @@
-import { befriend, commentOn, readAll, share, uploadPhoto } from '../server/features/feed/testing.js';
 import { drawClip } from '../scripts/demo/drawings.js';
+import { befriend } from '../server/testing/chat.js';
+import { commentOn, share, uploadPhoto } from '../server/testing/feed.js';
 import { plainPhoto } from '../server/testing/pictures.js';
+import { readAll } from '../server/testing/reading.js';
 import { button, expect, field, openTab, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 

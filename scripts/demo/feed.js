@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { REACTIONS } from '../../rules/posts.js';
-import { commentOn, share } from '../../server/features/feed/testing.js';
+import { commentOn, share } from '../../server/testing/feed.js';
 import { drawClip, drawLandscape } from './drawings.js';
 
 // Members go by their place in the cast. `hours` is how long ago; a comment is `[by, text, the author's reply]`.

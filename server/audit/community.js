@@ -1,18 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { addDays } from 'date-fns/addDays';
 
 import { befriend, openChat, say } from '../testing/chat.js';
-import { plainPhoto } from '../testing/pictures.js';
+import { uploadPhoto, write } from '../testing/feed.js';
 
 // Everything of the protected member's contains "secret". What only her friends or guests may see has "inner" too.
 export const SECRET = /secret/i;
 export const INNER = /secret inner/;
 /** Her email address, birth date and geohash, which no other member may ever see. */
 export const PRIVATE = /mailbox@|1971-02-03|u33db/;
-
-export const write = (member, path, body) => member.post(path, { clientId: randomUUID(), ...body });
-export const upload = async (member) => (await member.upload(await plainPhoto())).id;
 
 export function planBody(server, placeId, details) {
   const startsAt = addDays(server.clock.now(), 3);
@@ -61,7 +56,7 @@ export async function shareEverything({
 }) {
   const media = { open: [secret.photoId], inner: [] };
   async function photo(circle) {
-    media[circle].push(await upload(secret));
+    media[circle].push(await uploadPhoto(secret));
     return media[circle].at(-1);
   }
 
@@ -99,7 +94,7 @@ export async function shareEverything({
   const [hers, his] = [await secret.connect(), await friend.connect()];
   hers.send('typing.start', { conversationId: 'community' });
   const message = await say(hers, 'community', { text: 'secret hello', mediaId: await photo('open') });
-  const viewOnce = await say(hers, 'community', { mediaId: await upload(secret), viewOnce: true });
+  const viewOnce = await say(hers, 'community', { mediaId: await uploadPhoto(secret), viewOnce: true });
   const direct = await say(hers, directId, { text: 'secret inner message', mediaId: await photo('inner') });
   await say(hers, plan.id, 'secret inner directions');
   await say(hers, friendPlan.id, 'secret offer of a lift');

@@ -6,9 +6,10 @@ import { unzipSync } from 'fflate';
 import WebSocket from 'ws';
 
 import { befriend, openChat } from '../testing/chat.js';
+import { write } from '../testing/feed.js';
 import { startTestServer } from '../testing/server.js';
 import { listRoutes, settle } from './calls.js';
-import { buildCommunity, INNER, PRIVATE, SECRET, shareEverything, write } from './community.js';
+import { buildCommunity, INNER, PRIVATE, SECRET, shareEverything } from './community.js';
 import { listSocketEvents } from './socketCalls.js';
 
 const server = await startTestServer();

@@ -6,15 +6,16 @@ import { unzipSync } from 'fflate';
 import { listTables } from '../features/backup/catalogue.js';
 import { sql } from '../platform/database/index.js';
 import { messagesOf } from '../testing/chat.js';
+import { uploadPhoto, write } from '../testing/feed.js';
 import { startTestServer } from '../testing/server.js';
-import { buildCommunity, PRIVATE, SECRET, upload, write } from './community.js';
+import { buildCommunity, PRIVATE, SECRET } from './community.js';
 
 const server = await startTestServer();
 after(server.stop);
 const { secret, friend, moderator, directId, friendPost, place, post, media } = await buildCommunity(server);
 
 const other = await server.join('Other');
-await upload(secret);
+await uploadPhoto(secret);
 await secret.post('/requests', { kind: 'chat', toId: other.id, firstMessage: 'secret unanswered request' });
 await secret.put(`/blocks/${(await server.join('Pest')).id}`);
 await secret.post('/places', {
@@ -26,11 +27,11 @@ await secret.post('/places', {
 await secret.post(`/places/${place.id}/gallery`, { mediaId: post.media[0].id });
 await secret.patch('/me/notification-choices', { reactions: false });
 await secret.post('/me/verification');
-await secret.put('/me/verification/selfie', { mediaId: await upload(secret) });
+await secret.put('/me/verification/selfie', { mediaId: await uploadPhoto(secret) });
 await moderator.post(`/moderation/members/${secret.id}/sanctions`, { action: 'warn', reason: 'secret warning' });
 await secret.post(`/me/sanctions/${(await secret.get('/me/sanctions')).items[0].id}/appeal`, { text: 'secret appeal' });
 
-const reported = await write(secret, '/posts', { text: 'secret evidence', mediaIds: [await upload(secret)] });
+const reported = await write(secret, '/posts', { text: 'secret evidence', mediaIds: [await uploadPhoto(secret)] });
 await other.post('/reports', { targetType: 'post', targetId: reported.id, reason: 'spam' });
 const herFiles = await server.db.column(sql`select id from media where owner_id = ${secret.id}`);
 

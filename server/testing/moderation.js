@@ -1,17 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
+import { share } from './feed.js';
 import { plainPhoto } from './pictures.js';
-
-/** Every item of a paged list. */
-export async function readAll(client, path, limit = 100) {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await client.get(`${path}${path.includes('?') ? '&' : '?'}limit=${limit}&cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.next;
-  }
-  return items;
-}
+import { readAll } from './reading.js';
 
 export const report = (reporter, targetType, targetId, reason = 'other', more = {}) =>
   reporter.post('/reports', { targetType, targetId, reason, ...more });
@@ -41,4 +30,4 @@ export async function requestVerification(member, selfie) {
 
 export const notificationKinds = async (member) => (await member.get('/notifications')).items.map(({ kind }) => kind);
 
-export const publish = (author, text, more) => author.post('/posts', { clientId: randomUUID(), text, ...more });
+export const publish = (author, text, more) => share(author, { text, ...more });

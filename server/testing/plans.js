@@ -1,6 +1,5 @@
+import { readAll } from './reading.js';
 import { addHours } from 'date-fns/addHours';
-
-import { readAll } from './moderation.js';
 
 export const BERLIN_LAKE = {
   name: 'Lindensee Lawn',

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { openChat } from '../../testing/chat.js';
+import { idsOf, walk } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { idsOf, walk } from '../people/testing.js';
 
 const server = await startTestServer();
 after(server.stop);

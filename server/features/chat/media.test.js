@@ -3,8 +3,8 @@ import { after, before, test } from 'node:test';
 
 import { chattingPair, joinConnected, messagesOf, say, trySay } from '../../testing/chat.js';
 import { plainClip } from '../../testing/clips.js';
+import { uploadPhoto } from '../../testing/feed.js';
 import { report } from '../../testing/moderation.js';
-import { plainPhoto } from '../../testing/pictures.js';
 import { startTestServer } from '../../testing/server.js';
 
 let server;
@@ -12,11 +12,10 @@ before(async () => (server = await startTestServer()));
 after(() => server.stop());
 
 const statusOf = async (member, path) => (await member.try.get(path)).status;
-const upload = async (member) => (await member.upload(await plainPhoto())).id;
 
 async function sendViewOnce() {
   const [sender, viewer] = [await joinConnected(server, 'Sender'), await joinConnected(server, 'Viewer')];
-  const mediaId = await upload(sender);
+  const mediaId = await uploadPhoto(sender);
   const { id } = await say(sender.socket, 'community', { mediaId, viewOnce: true });
   return { sender, viewer, mediaId, id, paths: [`/messages/${id}/view-once`, `/media/${mediaId}`] };
 }
@@ -26,7 +25,7 @@ const stateFor = async (member, id) =>
 
 test('a chat photo is for the participants, and only until it is deleted', async () => {
   const { ana, ben, id } = await chattingPair(server);
-  const sent = await say(ana.socket, id, { mediaId: await upload(ana), nudity: true });
+  const sent = await say(ana.socket, id, { mediaId: await uploadPhoto(ana), nudity: true });
   assert.deepEqual(await ben.socket.next('message.new'), sent);
   assert.equal(sent.nudity, true);
   const askers = [server.visitor, await server.join(), ben];
@@ -38,7 +37,7 @@ test('a chat photo is for the participants, and only until it is deleted', async
 
 test('an upload is sent once, by its owner, and is not used up by a refusal', async () => {
   const { ana, ben, id } = await chattingPair(server);
-  const mediaId = await upload(ana);
+  const mediaId = await uploadPhoto(ana);
   assert.equal((await trySay(ben.socket, id, { mediaId })).code, 'invalid');
   assert.equal((await trySay(ana.socket, id, { mediaId, viewOnce: true })).code, 'invalid');
   const sent = await say(ana.socket, id, { clientId: 'photo', mediaId });

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { befriend } from '../../testing/chat.js';
 import { plainClip } from '../../testing/clips.js';
+import { share, tryToShare, uploadPhoto } from '../../testing/feed.js';
+import { idsIn, readAll, statusOf } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { befriend, idsIn, readAll, share, statusOf, tryToShare, uploadPhoto } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { commentOn, share } from '../../testing/feed.js';
+import { idsIn, readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { commentOn, idsIn, readAll, share } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { befriend } from '../../testing/chat.js';
+import { commentOn, share, tryToShare, uploadPhoto } from '../../testing/feed.js';
+import { idsIn, readAll, statusOf } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { befriend, commentOn, idsIn, readAll, share, statusOf, tryToShare, uploadPhoto } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);

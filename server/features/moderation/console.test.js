@@ -3,7 +3,8 @@ import { after, test } from 'node:test';
 
 import { raise } from '../../platform/context.js';
 import { sql } from '../../platform/database/index.js';
-import { decide, readAll, report, sanction, waitingAbout } from '../../testing/moderation.js';
+import { decide, report, sanction, waitingAbout } from '../../testing/moderation.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();

@@ -4,16 +4,9 @@ import { after, test } from 'node:test';
 
 import { sql } from '../../platform/database/index.js';
 import { chattingPair, joinConnected, say, textsOf } from '../../testing/chat.js';
-import {
-  decide,
-  notificationKinds,
-  publish,
-  readAll,
-  report,
-  sanction,
-  waitingAbout,
-} from '../../testing/moderation.js';
+import { decide, notificationKinds, publish, report, sanction, waitingAbout } from '../../testing/moderation.js';
 import { plainPhoto } from '../../testing/pictures.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();

@@ -3,17 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { MANY_OTHERS } from '../../../rules/notifications.js';
+import { commentOn, share } from '../../testing/feed.js';
+import { walk } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { walk } from '../people/testing.js';
 import { notify } from './notify.js';
 
 const server = await startTestServer();
 after(server.stop);
 
-const write = (author) => author.post('/posts', { clientId: randomUUID(), text: 'A fine day' });
 const react = (member, post) => member.put(`/posts/${post.id}/reaction`, { kind: 'like' });
-const comment = (member, post, more) =>
-  member.post(`/posts/${post.id}/comments`, { clientId: randomUUID(), text: 'So it is', ...more });
 
 /** What a member is shown: each entry in brief, and the badge. */
 async function inbox(member) {
@@ -30,17 +28,17 @@ async function heardBy(socket) {
 
 async function authorWithPost(profile) {
   const author = await server.join('Author', profile);
-  return { author, post: await write(author), socket: await author.connect() };
+  return { author, post: await share(author), socket: await author.connect() };
 }
 
 const [ann, ben, cat] = [await server.join('Ann'), await server.join('Ben'), await server.join('Cat')];
 
 test('responses to a post are grouped by kind, and the live event is the entry that a fetch gives', async () => {
   const { author, post, socket } = await authorWithPost();
-  const other = await write(author);
+  const other = await share(author);
   await react(ann, post);
-  await comment(ann, post);
-  await comment(ann, post);
+  await commentOn(ann, post);
+  await commentOn(ann, post);
   await react(ben, other);
   await react(author, post);
   await react(ben, post);
@@ -62,7 +60,7 @@ test('reading clears what was seen, and a later response makes its entry unread 
   const { author, post } = await authorWithPost();
   await react(ann, post);
   const [{ createdAt: upTo }] = (await author.get('/notifications')).items;
-  await comment(ben, post);
+  await commentOn(ben, post);
   assert.deepEqual(await author.post('/notifications/read', { upTo }), { count: 1 });
   assert.deepEqual(await author.post('/notifications/read'), { count: 0 });
 
@@ -79,15 +77,15 @@ test('reading clears what was seen, and a later response makes its entry unread 
 
 test('a blocked member who comments in the same thread causes no entry, event or badge, even after an unblock', async () => {
   const [robin, blocked] = [await server.join('Robin'), await server.join('Blocked')];
-  const post = await write(cat);
-  const [robins, socket] = [await comment(robin, post), await robin.connect()];
-  await comment(blocked, post, { parentId: robins.id });
+  const post = await share(cat);
+  const [robins, socket] = [await commentOn(robin, post), await robin.connect()];
+  await commentOn(blocked, post, { parentId: robins.id });
   assert.deepEqual(await inbox(robin), { entries: [['reply', 'Blocked', 0]], count: 1 });
   assert.equal((await heardBy(socket)).length, 1);
 
   await robin.put(`/blocks/${blocked.id}`);
-  await comment(blocked, post);
-  await assert.rejects(comment(blocked, post, { parentId: robins.id }), /404/);
+  await commentOn(blocked, post);
+  await assert.rejects(commentOn(blocked, post, { parentId: robins.id }), /404/);
   const aboutPost = { kind: 'comment', subjectType: 'post', subjectId: post.id };
   await notify(server.context, { recipientIds: [robin.id], actorId: blocked.id, ...aboutPost });
   assert.deepEqual([await inbox(robin), await heardBy(socket)], [EMPTY, []]);
@@ -100,7 +98,7 @@ test('an actor who hides leaves the entry, its count and its place in the list',
   const { author, post } = await authorWithPost({ accountType: 'couple' });
   const shy = await server.join('Shy');
   await react(ann, post);
-  await comment(ben, post);
+  await commentOn(ben, post);
   const before = await author.get('/notifications');
   await react(shy, post);
   assert.deepEqual((await inbox(author)).entries[0], ['reaction', 'Shy', 1]);
@@ -112,7 +110,7 @@ test('an actor who hides leaves the entry, its count and its place in the list',
 test('an entry goes with its subject, or when its cause is taken back', async () => {
   const { author, post, socket } = await authorWithPost();
   await react(ann, post);
-  await comment(ben, post);
+  await commentOn(ben, post);
   const request = await cat.post('/requests', { kind: 'friend', toId: author.id });
   assert.equal((await inbox(author)).count, 3);
 
@@ -146,7 +144,7 @@ test('a choice silences its own kinds in the list, the badge and the socket', as
   await react(ann, post);
   await ann.post('/requests', { kind: 'friend', toId: author.id });
   assert.deepEqual([await inbox(author), await heardBy(socket)], [EMPTY, []]);
-  await comment(ann, post);
+  await commentOn(ann, post);
   assert.deepEqual(await inbox(author), { entries: [['comment', 'Ann', 0]], count: 1 });
   assert.equal((await author.try.patch('/me/notification-choices', { everything: true })).status, 400);
 });
@@ -162,7 +160,7 @@ test('switching plans off does not silence a cancellation', async () => {
 
 test('a popular post stays one entry, and entries are forgotten after 90 days', async () => {
   const { author, post } = await authorWithPost();
-  await comment(ann, post);
+  await commentOn(ann, post);
   for (let count = 0; count < MANY_OTHERS + 2; count++) await react(await server.join('Fan'), post);
   assert.deepEqual((await inbox(author)).entries, [
     ['reaction', 'Fan', MANY_OTHERS],

@@ -4,8 +4,8 @@ import { after, test } from 'node:test';
 
 import { befriend, openChat } from '../../testing/chat.js';
 import { decide, waitingAbout } from '../../testing/moderation.js';
+import { idsOf, walk } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { idsOf, walk } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);

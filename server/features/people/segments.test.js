@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { geohashOf } from '../../../rules/geohash.js';
+import { idsOf, walk } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { idsOf, walk } from './testing.js';
 
 const server = await startTestServer();
 after(server.stop);

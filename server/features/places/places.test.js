@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { PLACE_TYPES } from '../../../rules/places.js';
-import { upload, write } from '../../audit/community.js';
-import { decide, readAll, report } from '../../testing/moderation.js';
+import { uploadPhoto, write } from '../../testing/feed.js';
+import { decide, report } from '../../testing/moderation.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -88,7 +89,7 @@ test('a suggestion carries no point, and shows once a moderator has set one and 
 test('an offered picture shows once approved, follows blocks, and leaves with its post', async () => {
   const { id: placeId, path } = await addPlace();
   async function offer(details) {
-    const mediaId = await upload(ana);
+    const mediaId = await uploadPhoto(ana);
     const post = await write(ana, '/posts', { text: '', mediaIds: [mediaId], placeId, ...details });
     return { post, mediaId, ...(await ana.try.post(`${path}/gallery`, { mediaId })) };
   }
@@ -112,8 +113,8 @@ test('an offered picture shows once approved, follows blocks, and leaves with it
 
 test('a moderator’s picture shows at once with its credit, until it is removed', async () => {
   const { path } = await addPlace();
-  const mediaId = await upload(moderator);
-  assert.equal((await ana.try.post(`${path}/gallery`, { mediaId: await upload(ana) })).status, 400);
+  const mediaId = await uploadPhoto(moderator);
+  assert.equal((await ana.try.post(`${path}/gallery`, { mediaId: await uploadPhoto(ana) })).status, 400);
   await moderator.post(`${path}/gallery`, { mediaId, credit: 'The club' });
   assert.equal((await ana.get(path)).media[0].credit, 'The club');
   assert.equal((await ana.try.get(`/media/${mediaId}`)).status, 200);
@@ -145,7 +146,7 @@ test('upholding wrong details keeps the place, and its reporter gets it back', a
 
 test('a place in quarantine shows its offered pictures to the moderator, who can take one out and keep the place', async () => {
   const place = await addPlace();
-  const [author, mediaId] = await server.join().then(async (member) => [member, await upload(member)]);
+  const [author, mediaId] = await server.join().then(async (member) => [member, await uploadPhoto(member)]);
   await write(author, '/posts', { text: '', mediaIds: [mediaId], placeId: place.id });
   await author.post(`${place.path}/gallery`, { mediaId });
   const offer = (await readAll(moderator, '/moderation/gallery')).find(({ media }) => media.id === mediaId);

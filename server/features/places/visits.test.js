@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { dropInExpiry } from '../../../rules/dropIns.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
-import { readAll } from '../feed/testing.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -4,8 +4,8 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 
 import { befriend, say, textsOf, trySay } from '../../testing/chat.js';
-import { readAll } from '../../testing/moderation.js';
 import { guestNames, noticesOf, preparePlans, refusal, statusOf } from '../../testing/plans.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();

@@ -6,7 +6,6 @@ import { fromWallClock, toWallClock } from '../../../rules/wallClock.js';
 import { startServer } from '../../app.js';
 import { readConfig } from '../../config.js';
 import { befriend } from '../../testing/chat.js';
-import { readAll } from '../../testing/moderation.js';
 import {
   BERLIN_LAKE,
   guestNames,
@@ -16,6 +15,7 @@ import {
   refusal,
   statusOf,
 } from '../../testing/plans.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();

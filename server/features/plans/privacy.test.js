@@ -3,8 +3,9 @@ import { after, test } from 'node:test';
 
 import { sql } from '../../platform/database/index.js';
 import { befriend, say } from '../../testing/chat.js';
-import { decide, readAll, report, sanction } from '../../testing/moderation.js';
+import { decide, report, sanction } from '../../testing/moderation.js';
 import { guestNames, makeCohost, noticesOf, preparePlans, refusal, statusOf } from '../../testing/plans.js';
+import { readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 import { exportPlans } from './reading.js';
 
