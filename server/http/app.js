@@ -29,6 +29,14 @@ function ignoreTypeOfEmptyBody({ headers }, _reply, done) {
   done();
 }
 
+/** Many clients name JSON as the type of every request, even of one without a body. */
+function acceptEmptyJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parse(request, body, done),
+  );
+}
+
 export async function buildHttpApp(context) {
   const { config, log, db } = context;
   const app = Fastify({
@@ -40,6 +48,7 @@ export async function buildHttpApp(context) {
     forceCloseConnections: 'idle',
     frameworkErrors: sendError,
   });
+  acceptEmptyJson(app);
   app.setValidatorCompiler(validateWithZod);
   // A response schema is an allow-list: a field that it does not name never leaves the server.
   app.setSerializerCompiler(({ schema }) => compileSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' })));

@@ -188,3 +188,15 @@ test('random joins, leaves, approvals and edits never break capacity or waitlist
   );
   await fc.assert(holds, { seed: 2027, numRuns: 25 });
 });
+
+test('a client that names JSON but sends no body can join, leave and cancel', async () => {
+  const [host, guest] = await joinAll('Host', 'Guest');
+  const plan = await hostPlan(host);
+  const bodiless = [undefined, { 'content-type': 'application/json' }];
+  assert.equal((await guest.put(`${plan.path}/attendance`, ...bodiless)).myStatus, 'going');
+  await guest.delete(`${plan.path}/attendance`, ...bodiless);
+  await host.post(`${plan.path}/cancel`, ...bodiless);
+  const { attendeeCount, cancelled } = await host.get(plan.path);
+  assert.deepEqual([attendeeCount, cancelled], [0, true]);
+  assert.deepEqual(refusal(await host.try.post('/plans', ...bodiless)), [400, 'invalid']);
+});
