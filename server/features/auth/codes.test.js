@@ -86,6 +86,21 @@ test('a mail server that refuses gives a clear error', async () => {
   assert.deepEqual([status, body.code], [503, 'unavailable']);
 });
 
+test('with the mail server down, asking for a code says so, the rest works, and it recovers', async () => {
+  const member = await signIn('present@example.com');
+  const { port } = mailServer.server.address();
+  await once(mailServer.server.close(), 'close');
+
+  const { status, body } = await ask('patient@example.com');
+  assert.deepEqual([status, body.code], [503, 'unavailable']);
+  assert.match(body.message, /could not send the email.*try again/);
+  assert.equal((await server.visitor.try.get('/health')).status, 200);
+  assert.equal((await member.get('/me')).email, 'present@example.com');
+
+  await once(mailServer.listen(port, '127.0.0.1'), 'listening');
+  assert.equal((await (await signIn('patient@example.com')).get('/me')).email, 'patient@example.com');
+});
+
 test('a token is stored hashed and lasts 90 days from its last use', async () => {
   const member = await signIn('lasting@example.com');
   const stored = await server.db.column(sql`select sessions::text || encode(token_hash, 'escape') from sessions`);
