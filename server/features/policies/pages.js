@@ -37,7 +37,8 @@ export const policyPages = ({ operatorContact }) => {
         [
           'What we store',
           'Your email address, your Apple account identifier and token if you sign in with Apple, your profile and date of birth, your privacy and notification choices, your membership and its receipt references, and when you were last active.',
-          'What you share or do here: posts, stories and who viewed them, comments, reactions, ratings, drop-ins, Sun Plans, requests, friends, blocks, messages and how far you have read them, reports, and any warnings or suspensions.',
+          'What you share or do here: posts, stories and who viewed them, comments, reactions, ratings, drop-ins, Sun Plans, requests, friends, blocks, messages and how far you have read them, notifications, suggested places, reports and appeals.',
+          'What moderators decide about you, such as a warning or a suspension, with the reason, and whether you reached a daily limit. If you ask to be verified, your selfie.',
           'For each signed-in device, the kind of browser and system and when it was used. To limit abuse we count sign-in attempts under a hash of the email or network address, for at most a day.',
         ],
         [
@@ -46,8 +47,8 @@ export const policyPages = ({ operatorContact }) => {
         ],
         [
           'Who sees what',
-          'Nothing about you can be seen without a membership. Other members never see your email address, date of birth or grid square. Blocks and your hide choices apply wherever you could appear.',
-          'Moderators see your account details and profile photo, and read private messages only when they are attached to a report. Messages are not end-to-end encrypted: whoever runs the server can reach its database.',
+          'Nothing about you can be seen without a membership. Other members never see your email address, date of birth or grid square. Blocks and your hide choices apply wherever other members could see you, except that hiding does not end a chat or a Sun Plan that you had already agreed to.',
+          'Whatever you block or hide, moderators see your profile, photo, age, membership, verification selfie and the reports by or about you, and can look you up by email address. They read private messages only when they are attached to a report. Messages are not end-to-end encrypted: whoever runs the server can reach its database.',
         ],
         [
           'Other companies',
@@ -55,11 +56,11 @@ export const policyPages = ({ operatorContact }) => {
         ],
         [
           'How long we keep it',
-          'Stories and view-once media are shown for 24 hours. What you delete is hidden at once and kept up to 30 days, only so that it can still be reported. The evidence in a report is erased 90 days after its decision. A verification selfie is erased when it has been checked.',
+          'Stories and view-once media are shown for 24 hours. What you delete or reword is hidden at once and kept up to 30 days, only so that it can still be reported. The evidence in a report is erased 90 days after its decision. A verification selfie is erased when it has been checked.',
         ],
         [
           'Leaving',
-          'You can download your data or delete your account in Settings, or from Setup, the Paywall or a suspension notice. You vanish at once, and your profile, posts and media are erased within 30 days. The text of messages you sent stays with their recipients under “Deleted member”. Evidence held by a report stays for its time, and for a suspended account we keep a keyed hash of the email address so that the suspension cannot be dodged.',
+          'You can download your data or delete your account in Settings, or from Setup, the Paywall or a suspension notice. You vanish at once, and your profile, posts and media are erased within 30 days. The text of messages you sent stays with their recipients under “Deleted member”. Evidence held by a report stays for its time, and for a suspended account we keep a keyed hash of the email address so that the suspension cannot be dodged. Places that you suggested stay in the directory, and receipt references stay so that none is used twice, both without your name. The operator’s backups hold your data until they are replaced.',
         ],
       ],
     },
