@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import { ApiError, authHeaders, noAnswer } from './ApiService';
+import { downloadedFile } from './media/deviceFiles';
 import { serverAddress } from './serverAddress';
 
 // A failed download gives no status, only a message that names it.
@@ -15,8 +16,8 @@ function toApiError({ message }) {
 /** Downloads a file and offers it to the share sheet. It goes straight to disk, since an export can be large. */
 export async function saveFromServer(path, fileName, mimeType) {
   const options = { headers: authHeaders(), idempotent: true };
-  const file = await File.downloadFileAsync(serverAddress + path, new File(Paths.cache, fileName), options).catch(
-    (error) => Promise.reject(toApiError(error)),
+  const file = await File.downloadFileAsync(serverAddress + path, downloadedFile(fileName), options).catch((error) =>
+    Promise.reject(toApiError(error)),
   );
   await Sharing.shareAsync(file.uri, { mimeType });
 }

@@ -15,6 +15,9 @@ function prepared(folder) {
   return folder;
 }
 
+/** Where to put a download, so that signing out erases it. */
+export const downloadedFile = (name) => new File(prepared(new Directory(Paths.cache, 'Downloads')), name);
+
 /** Photos and clips on this device. What `open` and `download` give must be released. */
 export const deviceFiles = {
   async keep(local) {
@@ -54,7 +57,7 @@ export const deviceFiles = {
   async download(response) {
     // A player tells a clip's format by its extension.
     const extension = response.headers.get('content-type').split('/')[1];
-    const file = new File(prepared(new Directory(Paths.cache, 'Downloads')), `${randomUUID()}.${extension}`);
+    const file = downloadedFile(`${randomUUID()}.${extension}`);
     await file.write(new Uint8Array(await response.arrayBuffer()));
     return { uri: file.uri, release: () => erase(file) };
   },

@@ -1,0 +1,26 @@
+import { File } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+
+import { deviceFiles } from '../media/deviceFiles';
+import { saveFromServer } from '../saveFile';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const download = jest.spyOn(File, 'downloadFileAsync');
+const saveExport = () => saveFromServer('/me/export', 'my-data.zip', 'application/zip');
+
+test('an export goes to the share sheet, and its copy is erased with the account’s other files', async () => {
+  download.mockImplementation(async (_url, file) => (await file.write('archive'), file));
+  await saveExport();
+  const copy = new File(Sharing.shareAsync.mock.lastCall[0]);
+  expect([copy.name, copy.exists]).toEqual(['my-data.zip', true]);
+  await deviceFiles.wipe();
+  expect(copy.exists).toBe(false);
+});
+
+test('a refused download is told apart from a lost connection', async () => {
+  download.mockRejectedValue(new Error('Unable to download a file: response has status 429'));
+  await expect(saveExport()).rejects.toMatchObject({ status: 429 });
+  download.mockRejectedValue(new Error('The Internet connection appears to be offline.'));
+  await expect(saveExport()).rejects.toMatchObject({ status: 0 });
+});
