@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -33,35 +33,23 @@ export function DateField({ label, hint, error, mode = 'date', value, startAt, o
   const picked = value || startAt ? toDate(value || startAt) : new Date();
   const shown = value ? picked.toLocaleString(undefined, { ...style, timeZone: 'UTC' }) : t('choose');
 
-  function pick(_event, date) {
-    // Android's picker is a dialog that closes itself; iOS's stays in the form.
-    if (Platform.OS === 'android') setOpen(false);
-    onChange(toValue(date));
-  }
+  const picker = { mode, value: picked, timeZoneName: 'UTC', onValueChange: (_event, date) => onChange(toValue(date)) };
+  // iOS's picker stays in the form. Android's is a dialog, which as a component would be reset by every render.
+  const press = () => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open));
 
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
         label={`${label}, ${shown}`}
         disabled={disabled}
-        onPress={() => setOpen(!open)}
+        onPress={press}
         style={[styles.input, open && styles.focused, error && styles.wrong]}
       >
         <AppText variant="reading" tone={value ? 'text' : 'faint'}>
           {shown}
         </AppText>
       </Touchable>
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          value={picked}
-          timeZoneName="UTC"
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {open && <DateTimePicker {...picker} display="spinner" themeVariant={dark ? 'dark' : 'light'} />}
     </Field>
   );
 }
