@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
-import { Button } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { renderScreen } from '../../../jest/render';
 import { usePosition } from '../usePosition';
 
@@ -11,7 +11,7 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
 function Locator() {
   const { position, status, enable } = usePosition();
-  return <Button title={position ? `${position.lat}, ${position.lng}` : status} onPress={enable} />;
+  return <Button label={position ? `${position.lat}, ${position.lng}` : status} onPress={enable} />;
 }
 
 async function tap(name) {
