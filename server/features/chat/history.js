@@ -38,19 +38,20 @@ const readChosen = ({ db, clock }, viewer, conversationId, chosen, order) =>
     where conversation.id = ${conversationId} order by ${raw(order)}`);
 
 /** The last-seen message may since have been hidden, and must still work as a place to go on from. */
-async function seqOf({ db }, conversationId, messageId, field) {
+async function seqOf({ db }, conversationId, [field, messageId]) {
   const anchor = await db.row(sql`
     select seq from messages where id = ${messageId} and conversation_id = ${conversationId}`);
   if (!anchor) throw invalid({ [field]: 'Give the id of a message in this conversation.' });
   return anchor.seq;
 }
 
-export async function listMessages(context, viewer, conversationId, { after, cursor, before = cursor, limit }) {
+/** A `cursor` goes on in the direction that `after` or `before` began. */
+export async function listMessages(context, viewer, conversationId, { after, before, cursor, limit }) {
   const position = await readPosition(context, viewer, conversationId);
   const order = after ? 'message.seq' : 'message.seq desc';
-  let where;
-  if (after) where = sql`and message.seq > ${await seqOf(context, conversationId, after, 'after')}`;
-  else if (before) where = sql`and message.seq < ${await seqOf(context, conversationId, before, 'before')}`;
+  const anchor = Object.entries({ cursor, after, before }).find(([, messageId]) => messageId);
+  const where =
+    anchor && sql`and message.seq ${raw(after ? '>' : '<')} ${await seqOf(context, conversationId, anchor)}`;
 
   const chosen = visibleMessages({ where, order, limit: limit + 1 });
   const rows = await readChosen(context, viewer, conversationId, chosen, order);
