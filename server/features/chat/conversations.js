@@ -12,8 +12,8 @@ import { messageColumns, toMessage } from './view.js';
 
 const fromSeats = (viewer) => sql`from conversations conversation ${joinViewer(viewer.id)} ${joinSeat}`;
 
-// The Community group comes first.
-const listedAt = sql`(case when conversation.kind = 'group' then '9999-01-01Z' else conversation.active_at end)`;
+// The Community group comes first, at a time that a cursor can still hold.
+const listedAt = sql`(case when conversation.kind = 'group' then '2999-01-01Z' else conversation.active_at end)`;
 
 const unreadMessages = visibleMessages({
   where: sql`and message.seq > seat.read_seq and message.sender_id is distinct from viewer.id
