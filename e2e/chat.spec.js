@@ -1,4 +1,4 @@
-import { textsOf } from '../server/testing/chat.js';
+import { openChat, textsOf } from '../server/testing/chat.js';
 import { attachPhoto, bubble, pair, sendAs, write } from './support/chat.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
@@ -192,4 +192,17 @@ test('five lines on a small screen leave the input, Send and the last message in
   await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
   await expect(bubble(page, 'The last')).toBeInViewport();
   expect(await field(page, 'Message').evaluate((input) => input.scrollHeight - input.clientHeight)).toBeLessThan(2);
+});
+
+test('a conversation that moves up the list also moves up for the keyboard and screen readers', async ({
+  server,
+  openApp,
+}) => {
+  const { ann, ben, id } = await pair(server);
+  await openChat(await server.join('Cat'), ann);
+  const page = await openApp(ann, 'chats');
+  const rows = button(page, /^(Ben|Cat), /);
+  await expect(rows).toHaveText([/Cat/, /Ben/]);
+  await sendAs(ben, id, 'Me again');
+  await expect(rows).toHaveText([/Ben/, /Cat/]);
 });
