@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { radius, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -23,7 +25,13 @@ export function Banner({ kind = 'info', icon = 'information-circle-outline', tit
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  banner: { paddingHorizontal: 14, paddingVertical: space.md, borderRadius: radius.md },
+  banner: {
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   info: { backgroundColor: colors.accentTint },
   warning: { backgroundColor: colors.warningTint },
   danger: { backgroundColor: colors.dangerTint },

@@ -36,8 +36,12 @@ export function Segments({ options, value, onChange }) {
 const useStyles = themedStyles(({ colors }) => ({
   track: { padding: 2, borderRadius: radius.md, backgroundColor: colors.well },
   segment: {
-    flex: 1,
+    // Sized from their labels, so that one with a count is not squeezed on a small phone.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.touch,
     minHeight: size.touch,
+    paddingHorizontal: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateDirection } from '../utils/direction';
 import { formatDay } from '../utils/planTime';
 import account from './en/account.json';
 import chat from './en/chat.json';
@@ -25,8 +26,8 @@ i18next.use(initReactI18next).init({
   },
   defaultNS: 'common',
   fallbackNS: 'common',
-  // React Native draws text as text.
-  interpolation: { escapeValue: false },
+  // React Native draws text as text, so direction is all that needs escaping.
+  interpolation: { escape: isolateDirection },
   saveMissing: true,
   missingKeyHandler: (_languages, namespace, key) => {
     if (namespace !== 'sentences') console.error(`No string for ${namespace}:${key}`);

@@ -56,7 +56,7 @@ export function CapsuleTabBar({ state, descriptors, navigation }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, shadows }) => ({
+const useStyles = themedStyles(({ colors, dark, shadows }) => ({
   layer: {
     position: 'absolute',
     left: space.gutter,
@@ -70,7 +70,8 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     height: size.tabBar,
     padding: space.sm,
     borderRadius: radius.pill,
-    backgroundColor: colors.card,
+    // At night no shadow lifts it off the cards that pass under it.
+    backgroundColor: dark ? colors.well : colors.card,
     ...shadows.floating,
   },
   cells: { flex: 1, flexDirection: 'row' },

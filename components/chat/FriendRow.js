@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { space } from '../../constants/theme';
 import { useRequestActions } from '../../hooks/chat/useRequestActions';
 import { useBlock } from '../../hooks/people/useBlock';
 import { formatDate } from '../../utils/time';
@@ -9,6 +11,7 @@ import { Card } from '../Card';
 import { MemberRow } from '../MemberRow';
 import { MenuSheet } from '../MenuSheet';
 import { RoundButton } from '../RoundButton';
+import { Row } from '../Stack';
 import { ChatRequestSheet } from './ChatRequestSheet';
 
 export function FriendRow({ friend }) {
@@ -23,17 +26,19 @@ export function FriendRow({ friend }) {
   return (
     <Card>
       <MemberRow member={friend} detail={t('friends.since', { date: formatDate(friend.friendsSince) })}>
-        <RoundButton
-          icon={conversationId ? 'chatbubble' : 'chatbubble-outline'}
-          label={t(conversationId ? 'friends.message' : 'friends.ask', { name })}
-          onPress={() => (conversationId ? navigation.navigate('Conversation', { conversationId }) : setSheet('ask'))}
-        />
-        <RoundButton
-          kind="plain"
-          icon="ellipsis-horizontal"
-          label={t('friends.more', { name })}
-          onPress={() => setSheet('menu')}
-        />
+        <Row gap="none" style={styles.actions}>
+          <RoundButton
+            icon={conversationId ? 'chatbubble' : 'chatbubble-outline'}
+            label={t(conversationId ? 'friends.message' : 'friends.ask', { name })}
+            onPress={() => (conversationId ? navigation.navigate('Conversation', { conversationId }) : setSheet('ask'))}
+          />
+          <RoundButton
+            kind="plain"
+            icon="ellipsis-horizontal"
+            label={t('friends.more', { name })}
+            onPress={() => setSheet('menu')}
+          />
+        </Row>
       </MemberRow>
       {sheet === 'ask' && <ChatRequestSheet member={friend} onClose={close} />}
       {sheet === 'menu' && (
@@ -49,3 +54,5 @@ export function FriendRow({ friend }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginRight: -space.md } });

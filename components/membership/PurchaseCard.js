@@ -12,7 +12,7 @@ import { QueryStatus } from '../QueryStatus';
 import { PlanPicker } from './PlanPicker';
 
 /** The plans on sale or, where none are, how to get a membership from the operator. */
-export function PurchaseCard() {
+export function PurchaseCard({ title }) {
   const { t } = useTranslation('membership');
   const server = useServerFacts();
   const email = useAccount()?.email;
@@ -24,7 +24,7 @@ export function PurchaseCard() {
   const { billing, operatorContact: contact } = server.data;
   const { price } = plans.data.find(({ id }) => id === chosen);
   return (
-    <Card>
+    <Card title={title}>
       {billing === 'off' ? (
         <Banner
           icon="mail-outline"

@@ -24,10 +24,11 @@ export async function seedModeration({ server, members, moderator }) {
       photo: await drawAvatar(100 + name.length),
       ...more,
     });
+  const selfieOf = async (index) => drawAvatar(index + 1, (await members[index].get('/me')).profile);
 
   hoursAgo(72);
   for (const index of VERIFIED) {
-    await requestVerification(members[index], await drawAvatar(index + 1));
+    await requestVerification(members[index], await selfieOf(index));
     await decide(
       moderator,
       'verifications',
@@ -59,7 +60,7 @@ export async function seedModeration({ server, members, moderator }) {
 
   hoursAgo(5);
   await report(members[3], 'user', thistle.id, 'fake_profile', { note: 'This looks like a shop, not a person.' });
-  await requestVerification(members[7], await drawAvatar(8));
+  await requestVerification(members[7], await selfieOf(7));
   await newcomer('Yarrow', 'Just arrived.', { approved: false });
   await members[10].post('/places', {
     name: 'Heron Lake (fictional)',

@@ -26,7 +26,7 @@ export function MembershipScreen() {
           {plan && <AppText variant="title">{t(`plans.${plan}`)}</AppText>}
           <AppText tone="muted">{t(`status.${plan === 'lifetime' ? plan : state}`, { date })}</AppText>
         </Card>
-        {plan !== 'lifetime' && <PurchaseCard />}
+        {plan !== 'lifetime' && <PurchaseCard title={state === 'active' ? t('extend') : undefined} />}
         <BillingTestCard />
       </ScrollBody>
     </Screen>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '../../components/BackButton';
+import { HeroBar } from '../../components/HeroBar';
 import { MediaCarousel } from '../../components/media/MediaCarousel';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { DropInBar, DropInsCard } from '../../components/places/DropIns';
@@ -16,14 +15,12 @@ import { PlacePlans } from '../../components/plans/PlacePlans';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Row } from '../../components/Stack';
 import { space } from '../../constants/theme';
 import { usePlace } from '../../hooks/places/usePlace';
 
 export function PlaceScreen({ route }) {
   const { t } = useTranslation('places');
   const query = usePlace(route.params.placeId);
-  const top = useSafeAreaInsets().top + space.md;
   const height = Math.round(useWindowDimensions().height * 0.4);
   const place = query.data;
 
@@ -38,6 +35,9 @@ export function PlaceScreen({ route }) {
   const pictured = place.media.length > 0;
   return (
     <Screen>
+      <HeroBar>
+        <PlaceMenuButton place={place} />
+      </HeroBar>
       <ScrollBody>
         <View style={styles.hero}>
           {pictured ? (
@@ -48,19 +48,13 @@ export function PlaceScreen({ route }) {
         </View>
         {/* A gallery's dots need its lower edge. */}
         <PlaceSummary place={place} style={place.media.length < 2 && styles.overlapping} />
+        <OfflineBanner />
         <DropInsCard place={place} />
         <PlacePlans place={place} />
         <GettingThereCard place={place} />
         <GalleryCard place={place} />
         <PlaceCommentsCard place={place} />
       </ScrollBody>
-      <View style={[styles.floating, { top }]}>
-        <Row style={styles.buttons}>
-          <BackButton kind="onPhoto" />
-          <PlaceMenuButton place={place} />
-        </Row>
-        <OfflineBanner />
-      </View>
       <DropInBar place={place} />
     </Screen>
   );
@@ -69,6 +63,4 @@ export function PlaceScreen({ route }) {
 const styles = StyleSheet.create({
   hero: { marginTop: -space.gutter, marginHorizontal: -space.gutter },
   overlapping: { marginTop: -60 },
-  floating: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  buttons: { justifyContent: 'space-between', paddingHorizontal: space.gutter, pointerEvents: 'box-none' },
 });

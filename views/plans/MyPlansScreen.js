@@ -20,7 +20,7 @@ function Commitment({ plan, onCancel }) {
   return (
     <Card>
       <PlanHeading plan={plan} />
-      <Fact icon="location-outline">{plan.place.name}</Fact>
+      {plan.title !== plan.place.name && <Fact icon="location-outline">{plan.place.name}</Fact>}
       <Tag {...standingTag(plan)} />
       {!plan.cancelled && plan.canLeave && (
         <Button

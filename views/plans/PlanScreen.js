@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '../../components/BackButton';
+import { HeroBar } from '../../components/HeroBar';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Afterwards } from '../../components/plans/Afterwards';
 import { GettingThere } from '../../components/plans/GettingThere';
@@ -20,8 +18,6 @@ import { QueryStatus } from '../../components/QueryStatus';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Row } from '../../components/Stack';
-import { space } from '../../constants/theme';
 import { usePlan } from '../../hooks/plans/usePlan';
 import { hasEnded, isConfirmed, isOver } from '../../rules/plans';
 
@@ -45,7 +41,6 @@ function PlanSections({ plan, open }) {
 
 export function PlanScreen({ route }) {
   const { t } = useTranslation('plans');
-  const { top } = useSafeAreaInsets();
   const { plan, query } = usePlan(route.params.planId);
   const [sheet, open] = useState(null);
 
@@ -61,13 +56,12 @@ export function PlanScreen({ route }) {
 
   return (
     <Screen>
-      <Row style={[styles.floating, { top: top + space.md }]}>
-        <BackButton kind="onPhoto" style={styles.back} />
+      <HeroBar>
         {!plan.cancelled && (
           <RoundButton kind="onPhoto" icon="share-outline" label={t('menu.share')} onPress={() => open('share')} />
         )}
         <RoundButton kind="onPhoto" icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => open('more')} />
-      </Row>
+      </HeroBar>
       <ScrollBody>
         <PlanHero place={plan.place} />
         <PlanSummary plan={plan} />
@@ -79,8 +73,3 @@ export function PlanScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', zIndex: 1, left: space.gutter, right: space.gutter, pointerEvents: 'box-none' },
-  back: { marginRight: 'auto' },
-});

@@ -60,6 +60,6 @@ const useStyles = themedStyles(({ colors }) => ({
   firstTheirs: { borderTopLeftRadius: 6 },
   quote: { marginTop: 2, marginBottom: 6, marginHorizontal: -space.xs },
   line: { alignItems: 'flex-end' },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, minWidth: 0 },
   note: { fontStyle: 'italic' },
 }));

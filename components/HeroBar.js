@@ -4,10 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import { BackButton } from '../BackButton';
-import { Row } from '../Stack';
+import { size, space } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { BackButton } from './BackButton';
+import { Row } from './Stack';
 
 /** Back and `children`, floating over a photo, with a shade that keeps the status bar readable. */
 export function HeroBar({ children }) {
@@ -18,7 +18,7 @@ export function HeroBar({ children }) {
       {useIsFocused() && <StatusBar style="light" />}
       <LinearGradient colors={gradients.topScrim} style={[styles.shade, { height: top * 1.5 }]} />
       <Row style={[styles.bar, { top: top + space.md }]}>
-        <BackButton kind="onPhoto" />
+        <BackButton kind="onPhoto" style={styles.back} />
         {children}
       </Row>
     </>
@@ -27,11 +27,11 @@ export function HeroBar({ children }) {
 
 const styles = StyleSheet.create({
   shade: { position: 'absolute', zIndex: 1, top: 0, width: '100%', pointerEvents: 'none' },
+  back: { marginRight: 'auto' },
   bar: {
     position: 'absolute',
     zIndex: 1,
     alignSelf: 'center',
-    justifyContent: 'space-between',
     width: '100%',
     maxWidth: size.column,
     paddingHorizontal: space.gutter,
