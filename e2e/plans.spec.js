@@ -232,9 +232,9 @@ test('behind the paywall a member can still leave and cancel', async ({ server, 
   await expect(text(page, 'Own walk')).toBeVisible();
   await inspect(page, 'my-plans');
 
-  await button(page, 'Leave, Morning swim').click();
+  await button(page, `Leave, ${BERLIN_LAKE.name}`).click();
   await button(page, 'Leave plan').click();
-  await expect(text(page, 'Morning swim')).toHaveCount(0);
+  await expect(button(page, /^Leave,/)).toHaveCount(0);
   await button(page, 'Cancel plan, Own walk').click();
   await button(page, 'Cancel the plan').click();
   await expect(text(page, /^Cancelled$/)).toBeVisible();

@@ -100,7 +100,9 @@ export function StoryPage({ player: { slide, siblings, next, previous }, interru
             </AppText>
           </LinearGradient>
         )}
-        {media && !covered && !isVideo && <Photo {...shown} label={media.description} onLoad={() => setLoaded(true)} />}
+        {media && !covered && !isVideo && (
+          <Photo {...shown} cachePolicy="memory" label={media.description} onLoad={() => setLoaded(true)} />
+        )}
         {isVideo && !covered && (
           <Video {...shown} playing={playing} muted={muted} onProgress={() => setLoaded(true)} onEnd={next} />
         )}

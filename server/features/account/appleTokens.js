@@ -42,8 +42,16 @@ export const releaseAppleTokens = ({ db }, { memberId }) =>
 export async function revokeAppleTokens(context) {
   const { db, config } = context;
   if (!config.apple) return;
-  for (const token of await db.column(sql`select refresh_token from apple_tokens where member_id is null limit 100`)) {
-    await callApple(context, '/auth/revoke', { token, token_type_hint: 'refresh_token' });
-    await db.rows(sql`delete from apple_tokens where refresh_token = ${token}`);
-  }
+  const tokens = await db.column(
+    sql`select refresh_token from apple_tokens where member_id is null order by random() limit 20`,
+  );
+  // One that Apple refuses is tried again later, and does not hold up the others.
+  await Promise.all(
+    tokens.map((token) =>
+      callApple(context, '/auth/revoke', { token, token_type_hint: 'refresh_token' }).then(
+        () => db.rows(sql`delete from apple_tokens where refresh_token = ${token}`),
+        (error) => context.log.warn({ err: error }, 'could not revoke an Apple token'),
+      ),
+    ),
+  );
 }

@@ -46,12 +46,3 @@ export async function setGroupMembers(context, id, members) {
   if (changedIds.length > 0 && version > 0 && (await anyoneHides(context, id)))
     await resyncConversations(context, [id]);
 }
-
-/** Removes the conversation with all that was said in it. */
-export async function deleteGroup({ db, clock }, id) {
-  await db.rows(sql`
-    with erased as (
-      update media set erase_after = least(erase_after, ${clock.now()})
-      where id in (select media_id from messages where conversation_id = ${id}))
-    delete from conversations where id = ${id}`);
-}

@@ -1,5 +1,5 @@
 import { sql } from '../../platform/database/index.js';
-import { deleteGroup } from '../chat/groups.js';
+import { renameGroup } from '../chat/groups.js';
 import { callOff } from './hosting.js';
 import { stepDown } from './hosts.js';
 import { changePlan, membersWith, release, seatOf } from './roster.js';
@@ -57,8 +57,9 @@ export async function withdrawMember(context, { memberId }) {
   });
 }
 
-/** The plans themselves go with their lead host's row. */
-export async function deleteGroupsOf(context, { memberId }) {
-  const planIds = await context.db.column(sql`select id from plans where host_id = ${memberId}`);
-  for (const planId of planIds) await deleteGroup(context, planId);
+/** The plans go with their lead host's row. What guests wrote stays theirs, in a chat named after the place. */
+export async function untitleGroupsOf(context, { memberId }) {
+  const plans = await context.db.rows(sql`
+    select plans.id, places.name from plans join places on places.id = place_id where host_id = ${memberId}`);
+  for (const { id, name } of plans) await renameGroup(context, id, name);
 }

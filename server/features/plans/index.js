@@ -1,5 +1,5 @@
 import { sql } from '../../platform/database/index.js';
-import { deleteGroupsOf, dropHiddenAskers, partBlocked, withdrawMember } from './consequences.js';
+import { dropHiddenAskers, partBlocked, untitleGroupsOf, withdrawMember } from './consequences.js';
 import { exportPlans } from './reading.js';
 import { sendDueNotices } from './reminders.js';
 import { evidence, forgetOldWordings, withhold } from './reporting.js';
@@ -16,6 +16,6 @@ export const plans = {
     visibilityChanged: dropHiddenAskers,
     suspended: withdrawMember,
     deleted: withdrawMember,
-    purged: deleteGroupsOf,
+    purged: untitleGroupsOf,
   },
 };

@@ -239,13 +239,16 @@ test('a lapsed member can list, leave and cancel their plans, and learns nothing
   assert.deepEqual([(await host.get(joined.path)).attendeeCount, (await host.get(own.path)).cancelled], [0, true]);
 });
 
-test('the purge removes a deleted host’s plans and their chats', async () => {
+test('the purge removes a deleted host’s plans, and leaves guests their messages', async () => {
   const [gone, guest] = await joinAll('Gone', 'Gus');
   const plan = await hostPlan(gone, {}, [guest]);
+  await say(await guest.connect(), plan.id, 'See you there');
   await gone.delete('/me');
   server.clock.advance({ days: 31 });
   await server.sweep();
-  for (const path of [plan.path, `/conversations/${plan.id}`]) assert.equal((await guest.try.get(path)).status, 404);
+  assert.equal((await guest.try.get(plan.path)).status, 404);
+  const { title, lastMessage } = await guest.get(`/conversations/${plan.id}`);
+  assert.deepEqual([title, lastMessage.text], [plan.place.name, 'See you there']);
 });
 
 test('a blocked guest cannot learn a plan’s new time from their export', async () => {

@@ -60,7 +60,7 @@ export const policyPages = ({ operatorContact }) => {
         ],
         [
           'Leaving',
-          'You can download your data or delete your account in Settings, or from Setup, the Paywall or a suspension notice. You vanish at once, and your profile, posts, media and the Sun Plans that you led, with their chats, are erased within 30 days. The text of other messages you sent stays with their recipients under “Deleted member”. Evidence held by a report stays for its time, and for a suspended account we keep a keyed hash of the email address so that the suspension cannot be dodged. Places that you suggested stay in the directory, and receipt references stay so that none is used twice, both without your name. The operator’s backups hold your data until they are replaced.',
+          'You can download your data or delete your account in Settings, or from Setup, the Paywall or a suspension notice. You vanish at once, and your profile, posts, media and the Sun Plans that you led are erased within 30 days. The text of messages you sent stays with their recipients under “Deleted member”. Evidence held by a report stays for its time, and for a suspended account we keep a keyed hash of the email address so that the suspension cannot be dodged. Places that you suggested stay in the directory, and receipt references stay so that none is used twice, both without your name. The operator’s backups hold your data until they are replaced.',
         ],
       ],
     },
