@@ -2,20 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../Banner';
 
-/** Says where a member's own photo stands, until it is approved. */
-export function PhotoReviewBanner({ profile, onChange }) {
+/** Shows while a member's own photo waits. A rejected one leads to Setup, which gives the reason. */
+export function PhotoReviewBanner({ profile }) {
   const { t } = useTranslation('people');
-  if (profile.photoStatus === 'pending') {
-    return <Banner icon="hourglass-outline" title={t('own.photoPending')} body={t('own.photoPendingBody')} />;
-  }
-  if (profile.photoStatus !== 'rejected') return null;
-  return (
-    <Banner
-      kind="danger"
-      icon="image-outline"
-      title={t('own.photoRejected')}
-      body={profile.photoRejection}
-      action={{ label: t('own.changePhoto'), onPress: onChange }}
-    />
-  );
+  if (profile.photoStatus !== 'pending') return null;
+  return <Banner icon="hourglass-outline" title={t('own.photoPending')} body={t('own.photoPendingBody')} />;
 }

@@ -29,7 +29,7 @@ export function MyProfileScreen() {
   const header = (
     <>
       <StandingCard />
-      <PhotoReviewBanner profile={profile} onChange={() => navigation.navigate('ProfileEditor')} />
+      <PhotoReviewBanner profile={profile} />
       <OwnProfileCard profile={profile} />
       <LinksCard links={links} />
     </>
