@@ -43,3 +43,15 @@ async function seriousViolations(page) {
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
     );
 }
+
+/** The controls on show that are under 44 points either way, by name and size. */
+export const smallTargets = (page) =>
+  page
+    .locator('button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=switch]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => !control.closest('[aria-hidden=true], [inert]'))
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map((control) => `${control.ariaLabel}: ${control.offsetWidth}×${control.offsetHeight}`),
+    );
