@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { id, instant } from '../../rules/fields.js';
+import { sql } from './database/index.js';
 import { invalid } from './errors.js';
 
 /** The usual sort key: a time, with the id to break ties. */
@@ -15,6 +16,12 @@ export function readCursor(cursor, keySchema = timeAndId) {
     throw invalid({ cursor: 'Pass the `next` value of the previous page.' });
   }
 }
+
+/**
+ * A limit that is only a parameter is costed as a tenth of the table, and the query is then planned anew on every
+ * call. The constant, one above the largest page, lets PostgreSQL keep its plan.
+ */
+export const firstRows = (query, count) => sql`select * from (${query} limit 101) candidate limit ${count}`;
 
 /** Makes `{items, next}` from a query that asked for `limit + 1` rows. */
 export function toPage(rows, limit, keyOf = (row) => [row.createdAt, row.id]) {

@@ -1,7 +1,7 @@
 import { empty, sql } from '../../platform/database/index.js';
 import { found } from '../../platform/errors.js';
-import { readCursor, toPage } from '../../platform/paging.js';
-import { areFriends, canSee, joinViewer } from '../members/visibility.js';
+import { firstRows, readCursor, toPage } from '../../platform/paging.js';
+import { canSee, joinViewer } from '../members/visibility.js';
 import { selectPosts, toPost } from './card.js';
 import { canOpenPost, showsMember } from './visibility.js';
 
@@ -15,10 +15,6 @@ export function startOf(cursor) {
   return sql`((select ${time}::timestamptz), ${id}::uuid)`;
 }
 
-// A limit that is only a parameter is costed as a tenth of the table, and the query is then planned anew on every
-// call. The constant, one above the largest page, lets PostgreSQL keep its plan.
-const firstRows = (query, count) => sql`select * from (${query} limit 101) candidate limit ${count}`;
-
 const isOlderPost = (start) =>
   sql`post.expires_at is null and post.deleted_at is null and (post.created_at, post.id) < ${start}`;
 const NEWEST_FIRST = sql`order by post.created_at desc, post.id desc`;
@@ -27,15 +23,16 @@ const olderPosts = (viewer, now, start, filter = empty) => sql`
   select post.* from posts post ${joinViewer(viewer.id)}
   where ${isOlderPost(start)} ${filter} and ${canOpenPost(now)} ${NEWEST_FIRST}`;
 
+const circleOf = (viewer) => sql`(
+  select friend_id from friendships where member_id = ${viewer.id} union all select ${viewer.id}::uuid) circle`;
+
 /**
  * The work depends on the number of friends, not of posts. One index probe finds each friend's latest post. If
  * `count` of those can be opened, nothing older than the last of them is on the page, and few friends remain to read.
  */
 const friendsPosts = (viewer, now, start, count) => sql`
   with latest as materialized (
-    select post.* from (
-      select friend_id from friendships where member_id = ${viewer.id} union all select ${viewer.id}::uuid) circle,
-    lateral (
+    select post.* from ${circleOf(viewer)}, lateral (
       select post.id, post.author_id, post.created_at from posts post
       where post.author_id = circle.friend_id and ${isOlderPost(start)} ${NEWEST_FIRST} limit 1) post),
   horizon as materialized (
@@ -89,11 +86,14 @@ const STORY_COLUMNS = sql`,
 export async function readStories({ db, clock }, viewer, { scope, cursor, limit }) {
   const now = clock.now();
   const order = sql`order by post.expires_at desc, post.id desc`;
-  const byFriend = showsMember('post.author_id', sql`(person.id = viewer.id or ${areFriends('viewer', 'person')})`);
+  const isOnPage = sql`post.expires_at > ${now} and (post.expires_at, post.id) < ${startOf(cursor)}`;
+  const ofFriends = sql`(
+    select post.* from ${circleOf(viewer)}, lateral (
+      select * from posts post where post.author_id = circle.friend_id and ${isOnPage} offset 0) post
+    ${order} offset 0)`;
   const source = sql`
-    select post.* from posts post ${joinViewer(viewer.id)}
-    where post.expires_at > (select ${now}::timestamptz) and (post.expires_at, post.id) < ${startOf(cursor)}
-      and ${scope === 'friends' ? byFriend : sql`true`} and ${canOpenPost(now)} ${order}`;
+    select post.* from ${scope === 'friends' ? ofFriends : sql`posts`} post ${joinViewer(viewer.id)}
+    where ${isOnPage} and ${canOpenPost(now)} ${order}`;
   const rows = await db.rows(sql`${selectPosts(viewer, now, firstRows(source, limit + 1), STORY_COLUMNS)} ${order}`);
   return toPage(rows.map(toPost), limit, (story) => [story.expiresAt, story.id]);
 }

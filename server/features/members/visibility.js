@@ -6,7 +6,7 @@ import { raw, sql } from '../../platform/database/index.js';
 /** Brings in the asking member as `viewer`, the alias that these conditions expect. */
 export const joinViewer = (viewerId) => sql`join members viewer on viewer.id = ${viewerId}`;
 
-// `offset 0` keeps this an index lookup. Without it the planner may hash every block there is, for a page of 20.
+// `offset 0` keeps each of these an index lookup. Without it the planner may hash a whole table, for a page of 20.
 const hasBlocked = (blocker, blocked) =>
   `exists (select from blocks where blocker_id = ${blocker}.id and blocked_id = ${blocked}.id offset 0)`;
 
@@ -34,8 +34,8 @@ export const isTakingPart = (member, now) =>
   sql`(${raw(member)}.status = 'active' and (${raw(member)}.role = 'moderator' or ${isPaidUp(member, now)}))`;
 
 export const areFriends = (one, other) =>
-  raw(`exists (select from friendships where member_id = ${one}.id and friend_id = ${other}.id)`);
+  raw(`exists (select from friendships where member_id = ${one}.id and friend_id = ${other}.id offset 0)`);
 
 /** What a member has reported is hidden from them. `targetId` is a column, such as `post.id`. */
 export const notReported = (targetId, { viewer = 'viewer' } = {}) =>
-  raw(`not exists (select from reports where reporter_id = ${viewer}.id and target_id = ${targetId})`);
+  raw(`not exists (select from reports where reporter_id = ${viewer}.id and target_id = ${targetId} offset 0)`);

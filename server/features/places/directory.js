@@ -113,8 +113,9 @@ export async function readIndex({ db }, viewer, knownVersion) {
   const rows = await db.rows(sql`
     with cover as (
       select distinct on (picture.place_id) picture.place_id, '/media/' || media.id as url, media.kind
-      from place_pictures picture join media on media.id = picture.media_id ${joinViewer(viewer.id)}
-      where ${pictureIsShown('media')}
+      from place_pictures picture, lateral (
+        select media.* from media ${joinViewer(viewer.id)}
+        where media.id = picture.media_id and ${pictureIsShown('media')} offset 0) media
       order by picture.place_id, media.kind = 'video' desc, picture.created_at desc, picture.id)
     select place.id, name, type, country_code, round(lat::numeric, 5) as lat, round(lng::numeric, 5) as lng, time_zone,
       round(rating_avg::numeric, 1) as rating_avg, cover.url as cover_url, cover.kind as cover_kind

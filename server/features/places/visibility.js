@@ -21,7 +21,7 @@ export const pictureIsShown = (media) => sql`(
 export const isOfOpenPost = (media, placeId) => sql`exists (
   select from posts offered where offered.id = ${raw(media)}.subject_id and offered.place_id = ${placeId}
     and offered.audience = 'members' and not offered.nudity and not offered.withheld
-    and offered.deleted_at is null and offered.expires_at is null)`;
+    and offered.deleted_at is null and offered.expires_at is null offset 0)`;
 
 export const pictureIsLive = (media) => sql`(
   ${raw(media)}.moderation <> 'removed' and ${raw(media)}.erase_after is null

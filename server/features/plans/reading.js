@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { LONGEST_PLAN_MS, PHOTO_RULES, PLAN_AUDIENCES } from '../../../rules/plans.js';
 import { join, raw, sql } from '../../platform/database/index.js';
 import { found } from '../../platform/errors.js';
-import { readCursor, toPage } from '../../platform/paging.js';
+import { firstRows, readCursor, toPage } from '../../platform/paging.js';
 import { memberCard, memberSchema } from '../members/card.js';
 import { joinViewer } from '../members/visibility.js';
 import { fromFriendsGoing, planCard, planCardSchema, planOutline } from './card.js';
@@ -83,21 +83,28 @@ export async function readPlan({ db, clock }, viewer, planId) {
   return found(row).plan;
 }
 
-/** Plans still to come are soonest first, and past ones latest first. */
-async function listWhere({ db }, viewer, now, { when, cursor, limit }, column, conditions) {
-  const [order, beyond] = when === 'past' ? [raw('desc'), raw('<')] : [raw('asc'), raw('>')];
+const allOf = (conditions) => join(conditions.filter(Boolean), ' and ');
+
+/**
+ * Plans still to come are soonest first, and past ones latest first. `among` holds conditions on `plan` alone, which
+ * an index can serve. Those in `shown` need the viewer, and are asked in order of only as many plans as fill the page.
+ */
+async function listWhere({ db }, viewer, now, { when, cursor, limit }, { column, among, shown }) {
+  const [direction, beyond] = when === 'past' ? [raw('desc'), raw('<')] : [raw('asc'), raw('>')];
+  const order = sql`order by plan.starts_at ${direction}, plan.id ${direction}`;
   const after = readCursor(cursor);
-  const all = [
-    ...conditions,
+  const candidates = allOf([
+    ...among,
     when === 'past'
       ? sql`plan.starts_at < ${now} and plan.ends_at <= ${now} and plan.cancelled_at is null`
       : sql`plan.starts_at > ${new Date(now - LONGEST_PLAN_MS)} and plan.ends_at > ${now}`,
     after && sql`(plan.starts_at, plan.id) ${beyond} (${new Date(after[0])}, ${after[1]})`,
-  ];
+  ]);
+  const chosen = sql`
+    select * from (select * from plans plan where ${candidates} ${order} offset 0) plan
+    where exists (select from members viewer ${joinMine} where viewer.id = ${viewer.id} and ${allOf(shown)} offset 0)`;
   const plans = await db.column(sql`
-    select ${column} from plans plan ${joinViewer(viewer.id)} ${joinMine}
-    where ${join(all.filter(Boolean), ' and ')}
-    order by plan.starts_at ${order}, plan.id ${order} limit ${limit + 1}`);
+    select ${column} from (${firstRows(chosen, limit + 1)}) plan ${joinViewer(viewer.id)} ${joinMine} ${order}`);
   return toPage(plans, limit, (plan) => [plan.startsAt, plan.id]);
 }
 
@@ -108,15 +115,23 @@ const isThisWeekend = (now) => sql`plan.starts_at < ${new Date(+now + millisecon
     and plan.starts_at at time zone time_zone < monday + interval '7 days'
     and plan.ends_at at time zone time_zone > monday + interval '5 days')`;
 
+const hasFriendsRow = (viewer) => sql`plan.id in (
+  select seat.plan_id from friendships, lateral (select plan_id from plan_members where member_id = friend_id offset 0) seat
+  where member_id = ${viewer.id})`;
+
 export function listPlans(context, viewer, query) {
   const now = context.clock.now();
-  return listWhere(context, viewer, now, query, planCard(now), [
-    sql`plan.cancelled_at is null and ${canSeePlan}`,
-    query.placeId && sql`plan.place_id = ${query.placeId}`,
-    query.weekend && isThisWeekend(now),
-    query.newcomerFriendly && sql`plan.newcomer_friendly`,
-    query.friendsGoing && sql`exists (select ${fromFriendsGoing})`,
-  ]);
+  return listWhere(context, viewer, now, query, {
+    column: planCard(now),
+    among: [
+      sql`plan.cancelled_at is null`,
+      query.placeId && sql`plan.place_id = ${query.placeId}`,
+      query.weekend && isThisWeekend(now),
+      query.newcomerFriendly && sql`plan.newcomer_friendly`,
+      query.friendsGoing && hasFriendsRow(viewer),
+    ],
+    shown: [canSeePlan, query.friendsGoing && sql`exists (select ${fromFriendsGoing})`],
+  });
 }
 
 const hasRow = (viewer) => sql`plan.id in (select plan_id from plan_members where member_id = ${viewer.id})`;
@@ -128,15 +143,20 @@ export function listOwnPlans(context, viewer, query) {
     query.when === 'past'
       ? viewerIsConfirmed
       : sql`(${viewerTakesPart} or (mine.invitation is not null and plan.cancelled_at is null))`;
-  return listWhere(context, viewer, now, query, planInFull(now), [hasRow(viewer), isOwn, canSeePlan]);
+  return listWhere(context, viewer, now, query, {
+    column: planInFull(now),
+    among: [hasRow(viewer)],
+    shown: [isOwn, canSeePlan],
+  });
 }
 
 /** What a member is still expected at. It names nobody, so it is safe at every gate. */
 export const listCommitments = (context, viewer, query) =>
-  listWhere(context, viewer, context.clock.now(), query, outlineWithExit, [
-    hasRow(viewer),
-    sql`${viewerTakesPart} and not plan.withheld`,
-  ]);
+  listWhere(context, viewer, context.clock.now(), query, {
+    column: outlineWithExit,
+    among: [hasRow(viewer)],
+    shown: [viewerTakesPart, sql`not plan.withheld`],
+  });
 
 /** A plan that no longer shows has no time here, or a blocked guest could learn where its host has moved it. */
 export const exportPlans = async ({ db }, memberId) => ({

@@ -26,6 +26,7 @@ create table posts (
 create index on posts (created_at desc, id desc) where expires_at is null and deleted_at is null;
 create index on posts (author_id, created_at desc, id desc) where expires_at is null and deleted_at is null;
 create index on posts (expires_at desc, id desc) where expires_at is not null;
+create index on posts (author_id, expires_at) where expires_at is not null;
 create index on posts (deleted_at) where deleted_at is not null;
 create index on posts (repost_of_id) where repost_of_id is not null;
 create index on posts (place_id) where place_id is not null;
