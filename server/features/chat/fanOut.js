@@ -7,37 +7,45 @@ import { personalPart, sharedColumns, toMessage } from './view.js';
 
 // Events that not everyone gets, or gets alike. Each process works them out for the sockets that it holds.
 
+const MOST_PARTS = 4;
+const FEWEST_IN_PART = 100;
+
 /**
- * The `from` and `where` of everyone in `conversation`, as `viewer` with their `seat`.
+ * Everyone in `conversation`, as `viewer` with their `seat`: the `from` and `where` of each part of the audience.
  * All members are in the Community group and none is its host, so there it is simply those who are connected.
+ * A crowd comes in parts, so that the first can be written to while the database is still checking the rest.
  */
-function fromAudience(context, conversationId) {
-  if (conversationId !== COMMUNITY) return sql`from members viewer ${joinSeat} where ${seesConversation}`;
-  // In a subquery, so that PostgreSQL does not plan again for each length of the list.
-  const connected = sql`(select ${`{${connectionsOf(context).memberIds()}}`}::uuid[])`;
-  return sql`from members viewer, (select false as host) seat where viewer.id = any (${connected}::uuid[])`;
+function audienceParts(connections, conversationId) {
+  if (conversationId !== COMMUNITY) return [sql`from members viewer ${joinSeat} where ${seesConversation}`];
+  const memberIds = connections.memberIds();
+  const size = Math.max(FEWEST_IN_PART, Math.ceil(memberIds.length / MOST_PARTS));
+  return Array.from({ length: Math.ceil(memberIds.length / size) }, (_, part) => {
+    // In a subquery, so that PostgreSQL does not plan again for each length of the list.
+    const connected = sql`(select ${`{${memberIds.slice(part * size, (part + 1) * size)}}`}::uuid[])`;
+    return sql`from members viewer, (select false as host) seat where viewer.id = any (${connected}::uuid[])`;
+  });
 }
 
 const seesActor = (actorId) =>
   sql`exists (select from members actor where actor.id = ${actorId} and ${seesMember('actor')})`;
 
-/** One query, whatever the audience: viewers to whom the message looks the same share a row and a frame. */
-async function messageFrames(context, { event, conversationId, messageId, actorId, alikeForAll }) {
+/** Viewers to whom the message looks the same share a row and a frame. */
+async function messageFrames(context, fromAudience, { event, messageId, actorId, alikeForAll }) {
   const now = context.clock.now();
   const rows = await context.db.rows(sql`
     select ${sharedColumns(now)}, audience.personal::json, audience.member_ids
     from messages message ${joinOrigin} cross join lateral (
       select (${alikeForAll ? sql`null` : personalPart(now)})::text as personal, string_agg(viewer.id::text, ',') as member_ids
-      ${fromAudience(context, conversationId)} and ${seesMessage()} ${actorId ? sql`and ${seesActor(actorId)}` : empty}
+      ${fromAudience} and ${seesMessage()} ${actorId ? sql`and ${seesActor(actorId)}` : empty}
       group by 1) audience
     where message.id = ${messageId}`);
   return rows.map((row) => ({ memberIds: row.memberIds.split(','), event, data: toMessage(row) }));
 }
 
-async function typingFrames(context, { conversationId, actorId, displayName, typing }) {
+async function typingFrames(context, fromAudience, { conversationId, actorId, displayName, typing }) {
   const memberIds = await context.db.column(sql`
     select audience.id from conversations conversation, lateral (
-      select viewer.id ${fromAudience(context, conversationId)} and viewer.id <> ${actorId} and ${seesActor(actorId)}) audience
+      select viewer.id ${fromAudience} and viewer.id <> ${actorId} and ${seesActor(actorId)}) audience
     where conversation.id = ${conversationId}`);
   const data = { conversationId: publicId(conversationId), memberId: actorId, displayName, typing };
   return [{ memberIds, event: 'typing', data }];
@@ -50,10 +58,17 @@ export function deliverAnnouncements(context) {
   const connections = connectionsOf(context);
   const deliveries = deliveriesOf(context);
 
+  async function deliverTo(fromAudience, announcement) {
+    const framesOf = announcement.event === 'typing' ? typingFrames : messageFrames;
+    for (const { memberIds, ...frame } of await framesOf(context, fromAudience, announcement)) {
+      connections.fanOut({ memberIds, frame: JSON.stringify(frame) });
+    }
+  }
+
   async function deliver(announcement) {
     try {
-      const frames = await (announcement.event === 'typing' ? typingFrames : messageFrames)(context, announcement);
-      for (const { memberIds, ...frame } of frames) connections.fanOut({ memberIds, frame: JSON.stringify(frame) });
+      const parts = audienceParts(connections, announcement.conversationId);
+      await Promise.all(parts.map((fromAudience) => deliverTo(fromAudience, announcement)));
     } catch (error) {
       context.log.error({ err: error }, 'could not deliver a chat event');
       connections.askToCatchUp();

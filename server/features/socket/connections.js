@@ -1,10 +1,15 @@
+import { Sender } from 'ws';
+
 import { SOCKET_CLOSE } from '../../../rules/chat.js';
 import { perServer } from '../../platform/live.js';
 
 // A reader this far behind is dropped; it catches up from the database when it reconnects.
 const MOST_BUFFERED_BYTES = 1024 * 1024;
 export const MOST_SOCKETS_EACH = 20;
-const AS_TEXT = { binary: false };
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
+
+/** A frame as it goes on the wire. `socket.send` would make it anew for each reader, and write it in two parts. */
+export const encode = (json) => Buffer.concat(Sender.frame(Buffer.from(json), WHOLE_TEXT));
 
 /** Closes a socket for good: unlike one that its client closed, nothing that it had sent is handled any more. */
 export function dismiss(connection, code) {
@@ -19,11 +24,12 @@ export function isStillAdmitted(connection, now) {
   return !connection.dismissed;
 }
 
-export function deliver(connection, frame, now) {
-  const { socket, held } = connection;
-  if (held) held.push(frame);
-  else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-  else if (isStillAdmitted(connection, now)) socket.send(frame, AS_TEXT);
+/** Writing past `ws` keeps the order, as it holds nothing back while compression is off. */
+export function deliver(connection, encoded, now) {
+  const { socket, stream, held } = connection;
+  if (held) held.push(encoded);
+  else if (stream.writableLength > MOST_BUFFERED_BYTES) socket.terminate();
+  else if (isStillAdmitted(connection, now) && socket.readyState === socket.OPEN) stream.write(encoded);
 }
 
 /** The sockets that this process holds, by member. */
@@ -55,10 +61,10 @@ export const connectionsOf = perServer(({ clock }) => {
     fanOut({ memberIds, exceptIds, frame }) {
       const now = clock.now().getTime();
       const except = exceptIds && new Set(exceptIds);
-      let bytes;
+      let encoded;
       for (const memberId of memberIds ?? byMember.keys()) {
         if (except?.has(memberId)) continue;
-        for (const connection of of(memberId)) deliver(connection, (bytes ??= Buffer.from(frame)), now);
+        for (const connection of of(memberId)) deliver(connection, (encoded ??= encode(frame)), now);
       }
     },
 

@@ -4,7 +4,7 @@ import { ALLOWANCES } from '../../../rules/allowances.js';
 import { SOCKET_CLOSE } from '../../../rules/chat.js';
 import { fieldsOf, toRefusal } from '../../http/errors.js';
 import { invalid, Refusal } from '../../platform/errors.js';
-import { deliver, dismiss, isStillAdmitted } from './connections.js';
+import { deliver, dismiss, encode, isStillAdmitted } from './connections.js';
 import { readmit } from './gate.js';
 
 // With this many frames waiting, the socket is not read until they are done.
@@ -40,7 +40,7 @@ export function createFrameReader(context) {
   const now = () => context.clock.now().getTime();
 
   async function answer(connection, { bytes, overLimit }) {
-    const reply = (event, data) => deliver(connection, JSON.stringify({ event, data }), now());
+    const reply = (event, data) => deliver(connection, encode(JSON.stringify({ event, data })), now());
     const { event, data } = parse(bytes);
     const handler = handlers.get(event);
     try {

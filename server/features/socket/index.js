@@ -28,7 +28,7 @@ function routes(app, context) {
   app.addHook('onClose', async () => clearInterval(heartbeat));
 
   app.get('/socket', { websocket: true, schema: { summary: 'The live connection' } }, (socket, request) => {
-    const connection = { socket, token: tokenOf(request), viewer: request.viewer, waiting: [] };
+    const connection = { socket, stream: request.socket, token: tokenOf(request), viewer: request.viewer, waiting: [] };
     connections.add(connection);
     // A sign-out between the handshake's check and this line would have found no socket to close.
     readmit(context, connection);
