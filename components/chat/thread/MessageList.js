@@ -53,7 +53,10 @@ export function MessageList({ thread, onReply }) {
 
   const { rows, conversation } = thread;
   const named = conversation?.kind !== 'direct';
-  const renderItem = useCallback(({ item }) => <MessageRow row={item} named={named} onMenu={setMenuKey} />, [named]);
+  const renderItem = useCallback(
+    ({ item }) => <MessageRow row={item} named={named} today={new Date().toDateString()} onMenu={setMenuKey} />,
+    [named],
+  );
   const chosen = rows.find(({ key }) => key === menuKey);
   const originalId = chosen?.message.replyTo?.id;
   const holdsOriginal = originalId && rows.some(({ message }) => message.id === originalId);
