@@ -7,9 +7,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useBottomClearance } from '../../hooks/useInsets';
 import { useTheme } from '../../hooks/useTheme';
-import { countryName } from '../../utils/countries';
-import { formatDistanceTo } from '../../utils/distance';
 import { PLACE_ICONS } from '../../utils/places';
+import { describeWhereabouts } from '../../utils/whereabouts';
 import { AppText } from '../AppText';
 import { Photo } from '../media/Photo';
 import { Video } from '../media/Video';
@@ -24,8 +23,7 @@ export const PlaceSlide = memo(function PlaceSlide({ place, position, height, pl
   const { colors, gradients } = useTheme();
   const paddingBottom = useBottomClearance() + space.xl;
   const { id, name, type, coverUrl, coverKind, ratingAvg } = place;
-  const distance = formatDistanceTo(place, position);
-  const where = [countryName(place.countryCode), distance && t('card.away', { distance })].filter(Boolean).join(' · ');
+  const where = describeWhereabouts(place, position);
 
   return (
     <Pressable

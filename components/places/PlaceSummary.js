@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePosition } from '../../hooks/places/usePosition';
-import { countryName } from '../../utils/countries';
-import { formatDistanceTo } from '../../utils/distance';
 import { PLACE_ICONS } from '../../utils/places';
+import { describeWhereabouts } from '../../utils/whereabouts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Stack';
@@ -12,7 +11,7 @@ import { Stars } from './Stars';
 
 export function PlaceSummary({ place, style }) {
   const { t } = useTranslation('places');
-  const distance = formatDistanceTo(place, usePosition().position);
+  const { position } = usePosition();
   const { name, type, description, ratingAvg, ratingCount, credit } = place;
   return (
     <Card gap="sm" style={style}>
@@ -21,7 +20,7 @@ export function PlaceSummary({ place, style }) {
         {name}
       </AppText>
       <AppText variant="strong" tone="muted">
-        {[countryName(place.countryCode), distance && t('card.away', { distance })].filter(Boolean).join(' · ')}
+        {describeWhereabouts(place, position)}
       </AppText>
       <Row wrap>
         {ratingCount > 0 && <Stars rating={ratingAvg} />}
