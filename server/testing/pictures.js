@@ -14,3 +14,9 @@ export function animatedPhoto({ side = 32 } = {}) {
     .gif({ delay: [80, 80, 80] })
     .toBuffer();
 }
+
+/** Noise, so that it weighs and decodes like a camera's photo. */
+export const grainyPhoto = (width, height) =>
+  sharp({ create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 12 } } })
+    .jpeg({ quality: 90 })
+    .toBuffer();
