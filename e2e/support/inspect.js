@@ -3,34 +3,11 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { layoutFaults, scaleText } from './layout.js';
+
+const FOLDER = process.env.SCREENSHOTS;
+const LARGE_TEXT = 1.6;
 const SIZES = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
-
-/**
- * Holds the screen on show to axe's serious rules, in light and dark.
- * With SCREENSHOTS set to a folder it also saves pictures there, at three sizes.
- */
-export async function inspect(page, name) {
-  const folder = process.env.SCREENSHOTS;
-  async function capture(variant) {
-    if (!folder) return;
-    await page.waitForTimeout(400);
-    await page.screenshot({ path: path.join(folder, `${name}.${variant}.png`) });
-  }
-
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await capture(colorScheme);
-    await expect.poll(() => seriousViolations(page), { message: `${name} in ${colorScheme}` }).toEqual([]);
-  }
-  if (!folder) return;
-
-  const usual = page.viewportSize();
-  for (const [variant, size] of Object.entries(SIZES)) {
-    await page.setViewportSize(size);
-    await capture(variant);
-  }
-  await page.setViewportSize(usual);
-}
 
 async function seriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -44,14 +21,34 @@ async function seriousViolations(page) {
     );
 }
 
-/** The controls on show that are under 44 points either way, by name and size. */
-export const smallTargets = (page) =>
-  page
-    .locator('button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=switch]')
-    .filter({ visible: true })
-    .evaluateAll((controls) =>
-      controls
-        .filter((control) => !control.closest('[aria-hidden=true], [inert]'))
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-        .map((control) => `${control.ariaLabel}: ${control.offsetWidth}×${control.offsetHeight}`),
-    );
+/**
+ * Holds the screen on show to axe's serious rules in light and dark, and to `layoutFaults`. With `everySize` the layout
+ * is also checked with large text, on a small phone and on a tablet. SCREENSHOTS names a folder for pictures of all five.
+ */
+export async function inspect(page, name, { everySize = Boolean(FOLDER) } = {}) {
+  async function check(variant, findFaults) {
+    if (FOLDER) {
+      await page.waitForTimeout(400);
+      await page.screenshot({ path: path.join(FOLDER, `${name}.${variant}.png`) });
+    }
+    await expect.configure({ soft: true }).poll(findFaults, `${name}, ${variant}`).toEqual([]);
+  }
+  const layout = () => page.evaluate(layoutFaults);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await check('dark', () => seriousViolations(page));
+  await page.emulateMedia({ colorScheme: 'light' });
+  await check('light', async () => [...(await seriousViolations(page)), ...(await layout())]);
+  if (!everySize) return;
+
+  await page.evaluate(scaleText, LARGE_TEXT);
+  await check('large', layout);
+  await page.evaluate(scaleText, 1);
+
+  const usual = page.viewportSize();
+  for (const [variant, size] of Object.entries(SIZES)) {
+    await page.setViewportSize(size);
+    await check(variant, layout);
+  }
+  await page.setViewportSize(usual);
+}
