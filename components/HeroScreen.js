@@ -1,40 +1,44 @@
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { size, space } from '../constants/theme';
+import { ScrollWatcher } from '../hooks/useScrollWatcher';
 import { useTheme } from '../hooks/useTheme';
-import { BackButton } from './BackButton';
-import { Row } from './Stack';
+import { Screen } from './Screen';
+import { SlabHeader } from './SlabHeader';
 
-/** Back and `children`, floating over a photo, with a shade that keeps the status bar readable. */
-export function HeroBar({ children }) {
+// A hero keeps its words further than this below the buttons.
+const CLEAR_UNTIL = 40;
+
+/**
+ * A page that starts with a picture. Its buttons float on the picture, and get a solid header with the `title` before
+ * any text can scroll under them. `actions` is a function of the buttons' `kind`.
+ */
+export function HeroScreen({ title, actions, sky, children }) {
   const { top } = useSafeAreaInsets();
   const { gradients } = useTheme();
+  const [onPhoto, setOnPhoto] = useState(true);
+  const watch = ({ nativeEvent }) => setOnPhoto(nativeEvent.contentOffset.y < CLEAR_UNTIL);
   return (
-    <>
-      {useIsFocused() && <StatusBar style="light" />}
-      <LinearGradient colors={gradients.topScrim} style={[styles.shade, { height: top * 1.5 }]} />
-      <Row style={[styles.bar, { top: top + space.md }]}>
-        <BackButton kind="onPhoto" style={styles.back} />
-        {children}
-      </Row>
-    </>
+    <Screen sky={sky}>
+      {useIsFocused() && onPhoto && <StatusBar style="light" />}
+      <View style={styles.bar}>
+        {onPhoto && <LinearGradient colors={gradients.topScrim} style={[styles.shade, { height: top * 1.5 }]} />}
+        <SlabHeader
+          onPhoto={onPhoto}
+          title={onPhoto ? null : title}
+          actions={actions(onPhoto ? 'onPhoto' : 'tinted')}
+        />
+      </View>
+      <ScrollWatcher value={watch}>{children}</ScrollWatcher>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  shade: { position: 'absolute', zIndex: 1, top: 0, width: '100%', pointerEvents: 'none' },
-  back: { marginRight: 'auto' },
-  bar: {
-    position: 'absolute',
-    zIndex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.column,
-    paddingHorizontal: space.gutter,
-    pointerEvents: 'box-none',
-  },
+  bar: { position: 'absolute', zIndex: 1, width: '100%' },
+  shade: { position: 'absolute', width: '100%' },
 });

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { size, space } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useInsets';
+import { useScrollWatcher } from '../hooks/useScrollWatcher';
 import { EmptyCard } from './EmptyCard';
 import { QueryStatus } from './QueryStatus';
 import { Stack } from './Stack';
@@ -48,6 +49,7 @@ export function PagedList({ query, items = query.items, header, empty, footSpace
         ListEmptyComponent={query.data ? empty && <EmptyCard {...empty} /> : <QueryStatus query={query} />}
         ListFooterComponent={wantsMore ? <QueryStatus query={query} retry={loadMore} /> : null}
         ListFooterComponentStyle={styles.footer}
+        {...useScrollWatcher()}
         {...props}
       />
     </View>

@@ -3,6 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { size, space } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useInsets';
+import { useScrollWatcher } from '../hooks/useScrollWatcher';
 
 /** A screen's scrolling column, clear of the keyboard, the home bar and the tab bar. */
 export function ScrollBody({ contentStyle, ...props }) {
@@ -14,6 +15,7 @@ export function ScrollBody({ contentStyle, ...props }) {
       tabIndex={0}
       style={styles.body}
       contentContainerStyle={[styles.column, { paddingBottom }, contentStyle]}
+      {...useScrollWatcher()}
       {...props}
     />
   );

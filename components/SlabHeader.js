@@ -8,14 +8,14 @@ import { BackButton } from './BackButton';
 import { Row, Stack } from './Stack';
 
 /** `title` is text or an element. A top-level screen passes `back={false}`; `children` go under the title. */
-export function SlabHeader({ title, back = true, actions, children }) {
+export function SlabHeader({ title, back = true, onPhoto, actions, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.slab, { paddingTop: top + space.md }]}>
+    <View style={[styles.slab, !onPhoto && styles.solid, { paddingTop: top + space.md }]}>
       <Stack style={styles.column}>
         <Row style={styles.bar}>
-          {back && <BackButton />}
+          {back && <BackButton kind={onPhoto ? 'onPhoto' : 'tinted'} />}
           <Stack grow>
             {typeof title === 'string' ? (
               <AppText
@@ -40,9 +40,8 @@ export function SlabHeader({ title, back = true, actions, children }) {
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  slab: {
-    zIndex: 1,
-    paddingBottom: space.lg,
+  slab: { zIndex: 1, paddingBottom: space.lg },
+  solid: {
     borderBottomLeftRadius: radius.slab,
     borderBottomRightRadius: radius.slab,
     backgroundColor: colors.card,

@@ -9,7 +9,7 @@ import { MenuSheet } from '../MenuSheet';
 import { ReportSheet } from '../moderation/ReportSheet';
 import { RoundButton } from '../RoundButton';
 
-export function PlaceMenuButton({ place }) {
+export function PlaceMenuButton({ place, kind }) {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -33,12 +33,7 @@ export function PlaceMenuButton({ place }) {
   ];
   return (
     <>
-      <RoundButton
-        kind="onPhoto"
-        icon="ellipsis-horizontal"
-        label={t('detail.menu')}
-        onPress={() => setSheet('menu')}
-      />
+      <RoundButton kind={kind} icon="ellipsis-horizontal" label={t('detail.menu')} onPress={() => setSheet('menu')} />
       {sheet === 'menu' && <MenuSheet title={place.name} actions={actions} onClose={close} />}
       {sheet === 'report' && <ReportSheet targetType="place" targetId={place.id} onClose={close} onReported={goBack} />}
     </>

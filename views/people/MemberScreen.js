@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ContactButtons } from '../../components/chat/ContactButtons';
 import { MemberPosts } from '../../components/feed/MemberPosts';
-import { HeroBar } from '../../components/HeroBar';
+import { HeroScreen } from '../../components/HeroScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { MemberAbout } from '../../components/people/MemberAbout';
 import { MemberHero } from '../../components/people/MemberHero';
@@ -48,12 +48,9 @@ function OtherMember({ memberId }) {
   );
 
   return (
-    <Screen sky>
-      <HeroBar>
-        <MemberSafetyMenu kind="onPhoto" member={member} />
-      </HeroBar>
+    <HeroScreen sky title={member.displayName} actions={(kind) => <MemberSafetyMenu kind={kind} member={member} />}>
       <MemberPosts memberId={member.id} header={header} />
-    </Screen>
+    </HeroScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { HeroBar } from '../../components/HeroBar';
+import { HeroScreen } from '../../components/HeroScreen';
 import { MediaCarousel } from '../../components/media/MediaCarousel';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { DropInBar, DropInsCard } from '../../components/places/DropIns';
@@ -34,10 +34,7 @@ export function PlaceScreen({ route }) {
 
   const pictured = place.media.length > 0;
   return (
-    <Screen>
-      <HeroBar>
-        <PlaceMenuButton place={place} />
-      </HeroBar>
+    <HeroScreen title={place.name} actions={(kind) => <PlaceMenuButton kind={kind} place={place} />}>
       <ScrollBody>
         <View style={styles.hero}>
           {pictured ? (
@@ -56,7 +53,7 @@ export function PlaceScreen({ route }) {
         <PlaceCommentsCard place={place} />
       </ScrollBody>
       <DropInBar place={place} />
-    </Screen>
+    </HeroScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeroBar } from '../../components/HeroBar';
+import { HeroScreen } from '../../components/HeroScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Afterwards } from '../../components/plans/Afterwards';
 import { GettingThere } from '../../components/plans/GettingThere';
@@ -54,14 +54,16 @@ export function PlanScreen({ route }) {
     );
   }
 
+  const actions = (kind) => (
+    <>
+      {!plan.cancelled && (
+        <RoundButton kind={kind} icon="share-outline" label={t('menu.share')} onPress={() => open('share')} />
+      )}
+      <RoundButton kind={kind} icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => open('more')} />
+    </>
+  );
   return (
-    <Screen>
-      <HeroBar>
-        {!plan.cancelled && (
-          <RoundButton kind="onPhoto" icon="share-outline" label={t('menu.share')} onPress={() => open('share')} />
-        )}
-        <RoundButton kind="onPhoto" icon="ellipsis-horizontal" label={t('menu.title')} onPress={() => open('more')} />
-      </HeroBar>
+    <HeroScreen title={plan.title} actions={actions}>
       <ScrollBody>
         <PlanHero place={plan.place} />
         <PlanSummary plan={plan} />
@@ -70,6 +72,6 @@ export function PlanScreen({ route }) {
       </ScrollBody>
       <JoinBar plan={plan} open={open} />
       <PlanSheets key={sheet} plan={plan} name={sheet} open={open} />
-    </Screen>
+    </HeroScreen>
   );
 }
