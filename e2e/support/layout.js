@@ -1,4 +1,4 @@
-/* global document, getComputedStyle, Node -- These functions run inside the page, so each must stand alone. */
+// These functions run inside the page, so each must stand alone.
 
 /** What is on show and wrong: a target under 44 points, text or a control cut off sideways, a string's key or slot. */
 export function layoutFaults() {
