@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { COUNTRY_CODES } from './countries.js';
 import { clientId, id } from './fields.js';
 import { line, text } from './text.js';
-import { toWallClock } from './wallClock.js';
+import { knownZone } from './timeZones.js';
 
 export const PLACE_TYPES = ['beach', 'resort', 'campground', 'club', 'hot_spring', 'sauna'];
 export const PLACE_DESCRIPTION_MAX = 2000;
@@ -20,18 +20,10 @@ export const credit = line({ max: 200 });
 
 export const UNKNOWN_ZONE = 'Enter a time zone such as Europe/Lisbon.';
 
-function isTimeZone(name) {
-  try {
-    return Boolean(toWallClock(0, name));
-  } catch {
-    return false;
-  }
-}
-
 const timeZone = z
   .string(UNKNOWN_ZONE)
   .regex(/^\w+\/[\w/-]+$/, UNKNOWN_ZONE)
-  .refine(isTimeZone, UNKNOWN_ZONE);
+  .refine(knownZone, UNKNOWN_ZONE);
 
 export const placeFields = {
   name: line({ min: 2, max: 120 }),

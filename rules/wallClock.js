@@ -1,14 +1,16 @@
 // A wall-clock reading is `{date: 'YYYY-MM-DD', time: 'HH:mm'}`, with no zone.
 // This uses plain Intl because the app needs it too, and @date-fns/tz needs a polyfill on Hermes.
 
+import { zoneForIntl } from './timeZones.js';
+
 const DAY_MS = 86_400_000;
-const TWO_DIGITS = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+const DIGITS = { hour12: false, year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
 
 const asIfUtc = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);
 
 /** What clocks in `timeZone` show at an instant. Without a zone, the device's. */
 export function toWallClock(instant, timeZone) {
-  const shown = new Date(instant).toLocaleString('en-US', { timeZone, hour12: false, year: 'numeric', ...TWO_DIGITS });
+  const shown = new Date(instant).toLocaleString('en-US', { ...DIGITS, timeZone: zoneForIntl(timeZone) });
   const [month, day, year, hour, minute] = shown.match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }

@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 
+import { knownZone, zoneForIntl } from '../rules/timeZones';
 import { toWallClock } from '../rules/wallClock';
 
 const DAY = { weekday: 'short', day: 'numeric', month: 'short' };
 
 export const formatInZone = (instant, timeZone, parts) =>
-  new Date(instant).toLocaleString(undefined, { ...parts, timeZone });
+  new Date(instant).toLocaleString(undefined, { ...parts, timeZone: zoneForIntl(timeZone) });
 
 /** "Sat 10 Jul", with the year unless it is this one. */
 export function formatDay(instant, timeZone) {
@@ -31,4 +32,4 @@ export function differsFromOwnTime(instant, timeZone) {
 }
 
 /** "Europe/Berlin" as "Berlin". */
-export const zoneName = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
+export const zoneName = (timeZone) => (knownZone(timeZone) ? timeZone.split('/').pop().replaceAll('_', ' ') : 'UTC');
