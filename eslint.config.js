@@ -21,16 +21,21 @@ const OUT_OF_REACH = {
 
 const notOnHermes = (entry) => ({ ...entry, message: 'Hermes does not have this.' });
 const MISSING_FROM_HERMES = [
-  { property: 'toSorted' },
+  ...['toSorted', 'throwIfAborted', 'formatRange', 'formatRangeToParts', 'toBase64', 'fromBase64'].map((property) => ({
+    property,
+  })),
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  ...['Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
+  { object: 'RegExp', property: 'escape' },
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'] },
 ].map(notOnHermes);
+const GLOBALS_MISSING_FROM_HERMES = ['crypto', 'FinalizationRegistry', 'Iterator', 'Temporal'].map((name) =>
+  notOnHermes({ name }),
+);
 
+const UNICODE_SETS_FLAG = notOnHermes({ selector: 'Literal[regex.flags=/v/]' });
 const ITERATOR_HELPER = notOnHermes({
   selector:
     'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]' +
@@ -65,8 +70,18 @@ export default [
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
-      'no-restricted-globals': ['error', notOnHermes({ name: 'crypto' })],
-      'no-restricted-syntax': ['error', ITERATOR_HELPER, COLOUR_LITERAL],
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_FROM_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER, UNICODE_SETS_FLAG, COLOUR_LITERAL],
+    },
+  },
+  { files: ['**/*.web.js'], rules: { 'no-restricted-properties': 'off', 'no-restricted-globals': 'off' } },
+  {
+    files: APP,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@date-fns/tz', message: 'Use rules/wallClock, which works on Hermes.' },
+      ],
     },
   },
   { files: ['constants/**'], rules: { 'no-restricted-syntax': 'off' } },
