@@ -12,6 +12,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
 jest.mock('expo-image', () => {
   const { createElement } = require('react');
   const Image = (props) => createElement('ExpoImage', props);
@@ -29,8 +31,13 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-video', () => {
   const { useState } = require('react');
-  const createPlayer = () => ({ play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) });
-  return { VideoView: 'VideoView', useVideoPlayer: (source) => useState(() => ({ ...createPlayer(), source }))[0] };
+  function createPlayer(source, setUp) {
+    const player = { source, play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove() {} }) };
+    setUp?.(player);
+    return player;
+  }
+  const useVideoPlayer = (source, setUp) => useState(() => createPlayer(source, setUp))[0];
+  return { VideoView: 'VideoView', useVideoPlayer };
 });
 
 jest.mock('react-native-maps', () => ({

@@ -65,7 +65,9 @@ async function exchange(method, path, body, token) {
       body: body && JSON.stringify(body),
       signal: patience.signal,
     });
-    return { status: response.status, text: await response.text() };
+    // On Android the body of an answer that was cut off or aborted never settles.
+    const overdue = new Promise((_, reject) => patience.signal.addEventListener('abort', reject));
+    return { status: response.status, text: await Promise.race([response.text(), overdue]) };
   } catch {
     return { failure: patience.signal.aborted ? 'timeout' : 'offline' };
   } finally {

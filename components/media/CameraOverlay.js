@@ -14,7 +14,7 @@ import { Spinner } from '../Spinner';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { LocalPreview } from './LocalPreview';
-import { StageModal } from './Stage';
+import { StageModal } from './StageModal';
 
 /** Draws the camera that `useMediaPicker` asks for. What it takes never reaches the phone's gallery. */
 export function CameraOverlay() {
@@ -54,8 +54,11 @@ function Viewfinder({ request }) {
   }
 
   if (status === 'refused' || status === 'failed') {
-    const canMend = status === 'refused' && Platform.OS !== 'web';
-    const action = canMend ? { label: t('camera.openSettings'), onPress: () => Linking.openSettings() } : null;
+    const settings = { label: t('camera.openSettings'), onPress: () => Linking.openSettings() };
+    const remedies = {
+      refused: Platform.OS === 'web' ? null : settings,
+      failed: { label: t('common:retry'), onPress: camera.restart },
+    };
     return (
       <StageModal {...stage}>
         <View style={styles.notice}>
@@ -63,7 +66,7 @@ function Viewfinder({ request }) {
             icon="camera-outline"
             title={t(`camera.${status}.title`)}
             body={t(`camera.${status}.body`)}
-            action={action}
+            action={remedies[status]}
           />
         </View>
       </StageModal>

@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
 
+// By default on iOS even a muted clip stops the member's music.
+const spareOtherAudio = (player) => Object.assign(player, { audioMixingMode: 'auto' });
+
 export function ClipPlayer({ source, playing, muted, loop, controls, onEnd, onProgress, onError, ...view }) {
-  const player = useVideoPlayer(source);
+  const player = useVideoPlayer(source, spareOtherAudio);
   const timeUpdateEventInterval = onProgress ? PROGRESS_INTERVAL_SEC : 0;
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
 import { LocalPreview } from './LocalPreview';
-import { StageModal } from './Stage';
+import { StageModal } from './StageModal';
 
 const ZOOM_STEP = 1.25;
 

@@ -12,6 +12,8 @@ export function Photo({ url, size, label, placeholder, contentFit = 'cover', onE
     <Image
       key={attempt}
       source={useMediaSource(url, size)}
+      // Never on disk, where it would outlast a block, a deletion or a story's day.
+      cachePolicy="memory"
       recyclingKey={url}
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ''}

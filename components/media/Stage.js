@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space } from '../../constants/theme';
@@ -29,18 +28,6 @@ export function Stage({ title, onClose, onLayout, footer, children }) {
       </View>
       {footer && <Stack style={styles.footer}>{footer}</Stack>}
     </View>
-  );
-}
-
-/** A `Stage` above everything, sheets included. Not animated: iOS shows no modal while another is still leaving. */
-export function StageModal(props) {
-  const styles = useStyles();
-  return (
-    <Modal statusBarTranslucent aria-label={props.title} onRequestClose={props.onClose}>
-      <GestureHandlerRootView style={styles.stage}>
-        <Stage {...props} />
-      </GestureHandlerRootView>
-    </Modal>
   );
 }
 

@@ -36,7 +36,6 @@ export function Video({ url, style, contentFit = 'cover', onError, ...playback }
           key={url}
           source={clip.source}
           contentFit={contentFit}
-
           onError={(error) => setFault({ url, error })}
           {...playback}
         />

@@ -25,7 +25,7 @@ function useBorrowedFile(key, borrow) {
 }
 
 /** A file on our server, fetched exactly once and erased afterwards, as view-once media needs. */
-export const useDownload = (path) => useBorrowedFile(path, (signal) => download(path, signal));
+export const useDownload = (path) => useBorrowedFile(path, (signal) => download(path, { signal }));
 
 /** A picked or kept file. A kept file's own `uri` does not outlive a restart. */
 export function useLocalFile(local) {

@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { MEDIA_LIMITS } from '../../rules/media';
 import { UploadService } from '../../services/media/UploadService';
@@ -34,6 +35,15 @@ export function useCamera(camera, { kinds, front }) {
     Camera.requestCameraPermissionsAsync().then(({ granted }) => setStatus(granted ? 'starting' : 'refused'));
   }, []);
 
+  // Android keeps the app running while the member allows the camera in Settings.
+  useEffect(() => {
+    if (status !== 'refused') return;
+    const subscription = AppState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) setStatus('starting');
+    });
+    return () => subscription.remove();
+  }, [status]);
+
   // Without the microphone a clip is silent.
   useEffect(() => {
     if (kind === 'video') Camera.requestMicrophonePermissionsAsync().then(({ granted }) => setWithSound(granted));
@@ -61,7 +71,10 @@ export function useCamera(camera, { kinds, front }) {
     if (status === 'recording') return camera.current.stopRecording();
     setStatus(kind === 'video' ? 'recording' : 'taking');
     try {
-      setShot(await (kind === 'video' ? recordClip() : takePhoto()));
+      const taken = await (kind === 'video' ? recordClip() : takePhoto());
+      // Closed meanwhile, and Android still saves what it had recorded.
+      if (!camera.current) return UploadService.discard(taken);
+      setShot(taken);
       setStatus('starting');
     } catch {
       setStatus('failed');
@@ -75,6 +88,7 @@ export function useCamera(camera, { kinds, front }) {
     seconds,
     shot,
     pressShutter,
+    restart: () => setStatus('starting'),
     flip: () => setFacing(facing === 'front' ? 'back' : 'front'),
     dropShot() {
       if (shot) UploadService.discard(shot);

@@ -1,14 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 
-// Where the picker, the camera and the crop leave their copies, and where we put downloads.
-const CACHE_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator', 'Downloads'];
+// Where the picker, the camera, the crop and an upload on iOS leave their copies, and where we put downloads.
+const CACHE_FOLDERS = ['ImagePicker', 'Camera', 'ImageManipulator', 'uploads', 'Downloads'];
 
 // Not in the cache, which the system may empty while something waits to be sent.
 const keptFolder = () => new Directory(Paths.document, 'outbox');
 // iOS moves the app's folder at each update, so a kept file is found by its name.
 const fileOf = ({ keptAs, uri }) => (keptAs ? new File(keptFolder(), keptAs) : new File(uri));
-const erase = (entry) => entry.exists && entry.delete();
+
+export const erase = (entry) => entry.exists && entry.delete();
 
 function prepared(folder) {
   folder.create({ idempotent: true, intermediates: true });
@@ -16,9 +18,9 @@ function prepared(folder) {
 }
 
 /** Where to put a download, so that signing out erases it. */
-export const downloadedFile = (name) => new File(prepared(new Directory(Paths.cache, 'Downloads')), name);
+export const downloadFolder = (name) => prepared(new Directory(Paths.cache, 'Downloads', name));
 
-/** Photos and clips on this device. What `open` and `download` give must be released. */
+/** Photos and clips on this device. What `open` gives must be released. */
 export const deviceFiles = {
   async keep(local) {
     const picked = fileOf(local);
@@ -54,17 +56,11 @@ export const deviceFiles = {
     return { status, text: body };
   },
 
-  async download(response) {
-    // A player tells a clip's format by its extension.
-    const extension = response.headers.get('content-type').split('/')[1];
-    const file = downloadedFile(`${randomUUID()}.${extension}`);
-    await file.write(new Uint8Array(await response.arrayBuffer()));
-    return { uri: file.uri, release: () => erase(file) };
-  },
-
   /** Call at start-up: an app that was ended abruptly has not erased what it borrowed, such as view-once media. */
   clearLeftovers() {
     for (const name of CACHE_FOLDERS) erase(new Directory(Paths.cache, name));
+    // iOS writes blurred placeholders there, whatever a photo's cache policy.
+    Image.clearDiskCache();
   },
 
   async wipe() {

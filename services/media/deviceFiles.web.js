@@ -5,7 +5,7 @@ const kept = createStore('outbox', 'files');
 
 const blobOf = ({ keptAs, uri }) => (keptAs ? get(keptAs, kept) : fetch(uri).then((response) => response.blob()));
 
-function lend(blob) {
+export function lend(blob) {
   const uri = URL.createObjectURL(blob);
   return { uri, release: () => URL.revokeObjectURL(uri) };
 }
@@ -50,8 +50,6 @@ export const deviceFiles = {
       request.send(form);
     });
   },
-
-  download: async (response) => lend(await response.blob()),
 
   // What a page borrows goes with the page.
   clearLeftovers() {},

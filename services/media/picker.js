@@ -17,6 +17,8 @@ function toLocal({ uri, type, width, height, duration, mimeType }) {
 }
 
 function refusalOf(asset) {
+  // Android gives a file of unknown type no copy, only the address of the member's original.
+  if (!asset.type) return MEDIA_REFUSALS.type;
   const { kind, durationSec } = toLocal(asset);
   if (isClipTooLong(durationSec)) return MEDIA_REFUSALS.length;
   return asset.fileSize > MEDIA_LIMITS.bytes[kind] ? MEDIA_REFUSALS[kind] : null;

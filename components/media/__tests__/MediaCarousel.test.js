@@ -39,12 +39,25 @@ test('a covered photo is not loaded until tapped, and a reused row is covered ag
   expect(drawn('ExpoImage')).toHaveLength(0);
 });
 
+test('a photo is fetched with the token in a header, and never written to disk', () => {
+  useSessionStore.setState({ token: 'secret' });
+  renderRow({ media: [item('photo', 'photo')] });
+  expect(drawn('ExpoImage')[0].props).toMatchObject({
+    cachePolicy: 'memory',
+    source: { headers: { Authorization: 'Bearer secret' } },
+  });
+});
+
 test('a clip plays, muted and with the token in a header, only while its row is active', () => {
   useSessionStore.setState({ token: 'secret' });
   const media = [item('clip', 'video')];
   const reuse = renderRow({ media, active: true });
   const { player } = drawn('VideoView')[0].props;
-  expect(player).toMatchObject({ muted: true, source: { headers: { Authorization: 'Bearer secret' } } });
+  expect(player).toMatchObject({
+    muted: true,
+    audioMixingMode: 'auto',
+    source: { headers: { Authorization: 'Bearer secret' } },
+  });
   expect(player.play).toHaveBeenCalled();
 
   reuse({ media, active: false });

@@ -3,7 +3,6 @@ import { countUnsentItems, wipeAccountStores } from '../../../stores/accountStor
 import { UploadService } from '../../media/UploadService';
 import { PostOutbox, useOutboxStore } from '../PostOutbox';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('../../media/UploadService', () => ({ UploadService: { upload: jest.fn(), discard: jest.fn() } }));
 jest.useFakeTimers();
 

@@ -1,21 +1,15 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { File, UploadType } from 'expo-file-system';
 
+import { cachedFile } from '../../../jest/device';
 import { wipeAccountStores } from '../../../stores/accountStores';
 import { useSessionStore } from '../../../stores/sessionStore';
 import { deviceFiles } from '../deviceFiles';
+import { download } from '../download';
 import { UploadService } from '../UploadService';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const upload = jest.spyOn(File.prototype, 'upload');
 
-async function pickedPhoto() {
-  const folder = new Directory(Paths.cache, 'ImagePicker');
-  folder.create({ idempotent: true, intermediates: true });
-  const file = new File(folder, 'picked.jpg');
-  await file.write('pixels');
-  return { uri: file.uri, kind: 'photo', mimeType: 'image/jpeg' };
-}
+const pickedPhoto = () => ({ uri: cachedFile('ImagePicker', 'picked.jpg').uri, kind: 'photo', mimeType: 'image/jpeg' });
 
 beforeEach(() => {
   upload.mockReset();
@@ -23,7 +17,7 @@ beforeEach(() => {
 });
 
 test('a kept file is sent with the token and progress, even after its folder has moved', async () => {
-  const picked = await pickedPhoto();
+  const picked = pickedPhoto();
   const kept = { ...JSON.parse(JSON.stringify(await UploadService.keep(picked))), uri: 'file:///old/place.jpg' };
   new File(picked.uri).delete();
   upload.mockImplementation(async (_url, { onProgress }) => {
@@ -48,12 +42,12 @@ test.each([
   ['a proxy’s own size limit', () => ({ status: 413, body: '<html>' }), false],
 ])('the queue learns whether to try again after %s', async (_, answer, temporary) => {
   upload.mockImplementation(answer);
-  const error = await UploadService.upload(await pickedPhoto()).catch((error) => error);
+  const error = await UploadService.upload(pickedPhoto()).catch((error) => error);
   expect(error.temporary).toBe(temporary);
 });
 
 test('signing out erases kept and picked files, and a file that is gone is not retried', async () => {
-  const picked = await pickedPhoto();
+  const picked = pickedPhoto();
   const kept = await UploadService.keep(picked);
   const exist = () => [picked, kept].map(({ uri }) => new File(uri).exists);
   expect(exist()).toEqual([true, true]);
@@ -63,11 +57,12 @@ test('signing out erases kept and picked files, and a file that is gone is not r
   expect(upload).not.toHaveBeenCalled();
 });
 
-test('start-up erases view-once media that a crash left behind, and keeps what waits to be sent', async () => {
-  const kept = await UploadService.keep(await pickedPhoto());
-  const viewed = await deviceFiles.download(new Response('pixels', { headers: { 'content-type': 'image/webp' } }));
-  const exist = () => [viewed, kept].map(({ uri }) => new File(uri).exists);
-  expect(exist()).toEqual([true, true]);
+test('start-up erases the copies that a crash left behind, and keeps what waits to be sent', async () => {
+  const kept = await UploadService.keep(pickedPhoto());
+  const viewed = await download('/messages/once/view-once');
+  const halfSent = cachedFile('uploads', 'request-body');
+  const exist = () => [viewed, halfSent, kept].map(({ uri }) => new File(uri).exists);
+  expect(exist()).toEqual([true, true, true]);
   deviceFiles.clearLeftovers();
-  expect(exist()).toEqual([false, true]);
+  expect(exist()).toEqual([false, false, true]);
 });

@@ -23,6 +23,12 @@ test('a picker that ignores the limit is cut to it, with a word', async () => {
   expect(toast()).toMatch('only the first 2');
 });
 
+test('a file of unknown type, which Android does not copy, is turned down', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'content://documents/original', type: null }] });
+  expect(await pickMedia()).toEqual([]);
+  expect(toast()).toBe(MEDIA_REFUSALS.type);
+});
+
 test('cancelling gives nothing and says nothing', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickMedia()).toEqual([]);

@@ -16,7 +16,6 @@ jest.mock('../../../services/SocketService', () => ({
   SocketService: require('../../../services/memorySocket').createMemorySocket(),
 }));
 jest.mock('../../../services/media/picker', () => ({ pickMedia: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const { server } = SocketService;
 const lastSent = () => server.received('message.send').at(-1);
