@@ -134,9 +134,7 @@ async function assertNothingLost({ devices, written }) {
       const entries = written.filter((entry) => entry.device === device && entry.conversationId === id);
       for (const { text } of entries) {
         const copies = stored.filter((other) => other === text).length;
-        // Once blocked, a device cannot learn that an unacknowledged message had got through.
-        if (failures.get(text) === 'not_found') assert.ok(copies <= 1, text);
-        else assert.equal(copies, failures.has(text) ? 0 : 1, text);
+        assert.equal(copies, failures.has(text) ? 0 : 1, text);
       }
       const inTurn = entries.filter(({ text, retried }) => !retried && !failures.has(text)).map(({ text }) => text);
       assert.deepEqual(
@@ -187,6 +185,20 @@ test('a message whose acknowledgement is lost across a server restart is stored 
     assert.equal(device.unsent().length, 1);
     await server.restart();
     device.restart();
+  }));
+
+test('a stored message is not marked as unsent when its acknowledgement is lost and a block follows', () =>
+  inNewWorld(async (world) => {
+    const [device, , peer] = world.devices;
+    const id = device.conversationIds[1];
+    await assertSettles(world);
+    const before = (await fetchWhole(peer.member, id)).length;
+    await MOVES.loseAcknowledgement({ world, device, id });
+    await eventually(async () => assert.equal((await fetchWhole(peer.member, id)).length, before + 1));
+    assert.equal(device.unsent().length, 1);
+    await peer.member.put(`/blocks/${device.member.id}`);
+    device.connect();
+    await eventually(() => assert.deepEqual(device.unsent(), []));
   }));
 
 for (const missed of [250, 350]) {

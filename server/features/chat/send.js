@@ -8,11 +8,11 @@ import { sharedPlanCard } from '../plans/card.js';
 import { batcherOf } from './batches.js';
 import { conversationState, joinWaiting } from './conversations.js';
 import { announce, delivered } from './fanOut.js';
-import { readMessage } from './history.js';
+import { findVisible } from './history.js';
 import { storedId } from './ids.js';
 import { joinSeat, seesConversation, seesMessage } from './sight.js';
 import { lockConversation, storeMessages } from './store.js';
-import { toMessage, VIEW_ONCE_MS } from './view.js';
+import { messageColumns, toMessage, VIEW_ONCE_MS } from './view.js';
 
 export function requireOpen(state) {
   if (state === 'open') return;
@@ -67,6 +67,13 @@ function sendAlone(context, draft) {
   });
 }
 
+/** The first copy did arrive, even if its conversation has since gone out of the sender's sight. */
+async function acknowledgeRepeat(context, viewer, firstId, clientId, reply) {
+  const first = await findVisible(context, viewer, firstId, messageColumns(context.clock.now()));
+  if (first) reply('message.new', toMessage(first));
+  else reply('message.stored', { clientId });
+}
+
 export async function sendMessage(context, viewer, frame, reply) {
   const { clientId, text, mediaId, gifId, planId, replyToId } = frame;
   const conversationId = storedId(frame.conversationId);
@@ -76,7 +83,7 @@ export async function sendMessage(context, viewer, frame, reply) {
   const stored = isPlainText && (await batcherOf(context)(draft));
   if (!stored) {
     const firstId = await sendAlone(context, { ...frame, ...draft, nudity: frame.nudity && Boolean(mediaId) });
-    if (firstId) reply('message.new', await readMessage(context, viewer, firstId));
+    if (firstId) await acknowledgeRepeat(context, viewer, firstId, clientId, reply);
   } else if (stored.peerId) {
     // Storing it showed that these two may chat, and text looks the same to both.
     const message = toMessage(Object.assign(stored, draft, { version: stored.seq }));

@@ -54,6 +54,7 @@ export function createChatEngine({ socket, api, uploads, stores, memberId, newId
       typing.remove({ conversationId: message.conversationId, memberId: message.senderId });
     },
     'message.update': history.receive,
+    'message.stored': ({ clientId }) => outbox.remove(clientId),
     'message.rejected': outbox.refuse,
     typing: typing.hear,
     receipt(receipt) {
