@@ -1,5 +1,6 @@
 import { gateOf } from '../../../rules/gate.js';
 import { forbidden, unauthorized } from '../../platform/errors.js';
+import { endServedSuspensions } from '../moderation/sanctions.js';
 import { findViewer } from './sessions.js';
 
 const CLOSED_GATES = {
@@ -21,6 +22,9 @@ export function requireOpenGate(viewer) {
 export async function admit(context, token, access) {
   const viewer = token && (await findViewer(context, token));
   if (!viewer) throw unauthorized();
+  // A suspension ends by the clock, so the member does not wait for the sweep.
+  if (viewer.status === 'suspended' && (await endServedSuspensions(context, viewer.id)))
+    return admit(context, token, access);
   viewer.gate = gateOf(viewer, context.clock.now());
   if (access !== 'account') requireOpenGate(viewer);
   if (access === 'moderator' && viewer.role !== 'moderator') throw forbidden('This is for moderators.');

@@ -71,15 +71,19 @@ export async function reinstate(context, memberId) {
   if (reinstated) await announceStatus(context, memberId);
 }
 
-export async function endServedSuspensions(context) {
+/** Everyone's, or only those of the member with `onlyId`. Says whether any ended. */
+export async function endServedSuspensions(context, onlyId) {
   const due = sql`state = 'in_force' and ends_at <= ${context.clock.now()}`;
-  for (const memberId of await context.db.column(sql`select distinct member_id from sanctions where ${due}`)) {
+  const memberIds = await context.db.column(sql`
+    select distinct member_id from sanctions where ${due} ${onlyId ? sql`and member_id = ${onlyId}` : empty}`);
+  for (const memberId of memberIds) {
     await context.transaction(async (context) => {
       await lockMember(context, memberId);
       await context.db.rows(sql`update sanctions set state = 'served' where member_id = ${memberId} and ${due}`);
       await reinstate(context, memberId);
     });
   }
+  return memberIds.length > 0;
 }
 
 /** Names neither the moderator nor the report, so the member can be given it too. */

@@ -63,6 +63,19 @@ test('timed suspensions end with the last of them, and an open-ended one only wh
   assert.equal((await sanctionsOf(openEnded))[0].state, 'lifted');
 });
 
+test('a served suspension ends at the member’s next call, and otherwise at the sweep', async () => {
+  const [eager, absent] = [await server.join(), await server.join()];
+  for (const member of [eager, absent]) await sanction(moderator, member, 'suspend', { days: 1 });
+  const shows = async ({ id }) => (await onlooker.try.get(`/members/${id}`)).status === 200;
+
+  server.clock.advance({ days: 1 });
+  const atOnce = await Promise.all([1, 2, 3].map(async () => (await eager.try.get('/feed')).status));
+  assert.deepEqual(atOnce, [200, 200, 200]);
+  assert.deepEqual([(await sanctionsOf(eager))[0].state, await shows(eager)], ['served', true]);
+  await server.sweep();
+  assert.equal(await shows(absent), true);
+});
+
 test('a decision can be appealed once, by its member alone, and a retry is not a second appeal', async () => {
   const member = await server.join();
   await sanction(moderator, member, 'suspend');
