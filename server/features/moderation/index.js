@@ -8,6 +8,7 @@ import { memberRoutes } from './memberRoutes.js';
 import { showsProfilePhoto } from './photos.js';
 import { showsEvidence } from './reportQueue.js';
 import { endServedSuspensions, selectSanctions } from './sanctions.js';
+import { checkReportsCommand, warnOfUnreviewable } from './unreviewable.js';
 import { dropVerification, readVerification, showsSelfie } from './verification.js';
 
 export const moderation = {
@@ -15,6 +16,7 @@ export const moderation = {
     memberRoutes(app, context);
     consoleRoutes(app, context);
   },
+  commands: { 'check-reports': checkReportsCommand },
   sweeps: [endServedSuspensions, forgetServedAddresses, eraseOldEvidence],
   showsMedia: () => sql`viewer.role = 'moderator' and ((${showsProfilePhoto}) or (${showsSelfie}) or ${showsEvidence})`,
   subjects: { moderation: { visible: () => sql`true` } },
@@ -28,6 +30,8 @@ export const moderation = {
   }),
 
   on: {
+    started: warnOfUnreviewable,
+    reported: warnOfUnreviewable,
     accountCreated: carryOverSuspension,
     capReached: flagAccount,
     purged: forgetErasedCases,
