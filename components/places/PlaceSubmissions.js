@@ -38,13 +38,17 @@ function Submission({ item, name, member, onReject, accept, children }) {
   );
 }
 
-/** The console's queue of suggested places and offered pictures. */
+/** The console's queue of suggested places and offered pictures, and the places that were removed. */
 export function PlaceSubmissions() {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const [queue, setQueue] = useState('places');
-  const { query, approve, reject } = usePlaceQueue(queue);
+  const { query, approve, reject, restore } = usePlaceQueue(queue);
   const edit = (placeId) => navigation.navigate('PlaceEditor', { placeId });
+
+  const kindOf = ({ type, countryCode }) => (
+    <AppText variant="strong">{`${t(`types.${type}`)} · ${countryName(countryCode)}`}</AppText>
+  );
 
   const renderSuggestion = ({ item }) => (
     <Submission
@@ -58,7 +62,7 @@ export function PlaceSubmissions() {
         onPress: () => edit(item.id),
       }}
     >
-      <AppText variant="strong">{`${t(`types.${item.type}`)} · ${countryName(item.countryCode)}`}</AppText>
+      {kindOf(item)}
       <AppText tone="muted">{item.description}</AppText>
     </Submission>
   );
@@ -78,20 +82,31 @@ export function PlaceSubmissions() {
       <AppText tone="muted">{t('queue.offerHint')}</AppText>
     </Submission>
   );
+  const renderRemoved = ({ item }) => (
+    <Card gap="sm">
+      <AppText variant="name">{item.name}</AppText>
+      {kindOf(item)}
+      <Button
+        small
+        label={t('queue.restore')}
+        spokenLabel={t('queue.restoreNamed', { name: item.name })}
+        onPress={() => restore(item.id)}
+      />
+    </Card>
+  );
 
   const options = [
-    { value: 'places', label: t('queue.suggestions') },
-    { value: 'gallery', label: t('queue.offers') },
+    { value: 'places', label: t('queue.suggestions'), none: t('queue.noSuggestions'), render: renderSuggestion },
+    { value: 'gallery', label: t('queue.offers'), none: t('queue.noOffers'), render: renderOffer },
+    { value: 'removed-places', label: t('queue.removed'), none: t('queue.noRemoved'), render: renderRemoved },
   ];
+  const { none, render } = options.find(({ value }) => value === queue);
   return (
     <PagedList
       key={queue}
       query={query}
-      renderItem={queue === 'places' ? renderSuggestion : renderOffer}
-      empty={{
-        icon: 'checkmark-done-outline',
-        title: t(queue === 'places' ? 'queue.noSuggestions' : 'queue.noOffers'),
-      }}
+      renderItem={render}
+      empty={{ icon: 'checkmark-done-outline', title: none }}
       header={
         <Card gap="sm">
           <Segments options={options} value={queue} onChange={setQueue} />

@@ -5,10 +5,12 @@ import { confirm } from '../../stores/overlayStore';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePlaceChange } from './usePlace';
 
-/** `queue` is `places` or `gallery`. */
+/** `queue` is `places`, `gallery` or `removed-places`. */
 export function usePlaceQueue(queue) {
   const { mutate } = usePlaceChange(({ id, action }) => api.post(`/moderation/${queue}/${id}/decision`, { action }));
+  const { mutate: restore } = usePlaceChange((id) => api.post(`/moderation/places/${id}/restore`));
   return {
+    restore,
     query: usePagedQuery(['moderation', 'placeQueue', queue], `/moderation/${queue}`),
     approve: (id) => mutate({ id, action: 'approve' }),
     async reject(id, name) {

@@ -4,6 +4,7 @@ import { spend } from '../../platform/allowances.js';
 import { sql } from '../../platform/database/index.js';
 import { found, invalid } from '../../platform/errors.js';
 import { audit } from '../moderation/audit.js';
+import { lockTarget } from '../moderation/targets.js';
 import { countryAt, timeZoneAfterMove } from './geography.js';
 
 /** A country or zone that is given wins, because the borders that we look up are simplified. */
@@ -79,4 +80,15 @@ export const removePlace = (context, moderator, placeId) =>
   context.transaction(async (context) => {
     found(await setStatus(context, placeId, 'removed', ['published', 'withheld', 'removed']));
     await audit(context, moderator.id, 'place_removed', { subjectId: placeId });
+  });
+
+/** A place that a report also withholds stays hidden until that report lets it go. */
+export const restorePlace = (context, moderator, placeId) =>
+  context.transaction(async (context) => {
+    await lockTarget(context, placeId);
+    const withheld = await context.db.row(
+      sql`select id from report_cases where target_id = ${placeId} and withholds limit 1`,
+    );
+    found(await setStatus(context, placeId, withheld ? 'withheld' : 'published', ['removed']));
+    await audit(context, moderator.id, 'place_restored', { subjectId: placeId });
   });

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { PLACE_TYPES } from '../../../rules/places.js';
 import { uploadPhoto, write } from '../../testing/feed.js';
 import { decide, report } from '../../testing/moderation.js';
-import { readAll } from '../../testing/reading.js';
+import { idsIn, readAll } from '../../testing/reading.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
@@ -173,6 +173,26 @@ test('a place removed by a report can be restored, but no report brings back one
   await moderator.delete(place.path);
   await decide(moderator, 'reports', await report(ana, 'place', place.id, 'minor'), 'reject');
   assert.equal(await opens(ben, place), false);
+});
+
+test('a moderator restores a removed place with its ratings, but not past a report that hides it', async () => {
+  const place = await addPlace();
+  const restore = () => moderator.try.post(`/moderation/places/${place.id}/restore`);
+  const isListed = async () => (await idsIn(moderator, '/moderation/removed-places')).includes(place.id);
+  await ana.put(`${place.path}/rating`, { rating: 4 });
+  await moderator.delete(place.path);
+  assert.deepEqual([await isListed(), await opens(ben, place)], [true, false]);
+
+  assert.equal((await restore()).status, 200);
+  assert.deepEqual([await isListed(), (await ben.get(place.path)).ratingAvg], [false, 4]);
+  assert.equal((await restore()).status, 404);
+
+  const filed = await report(ana, 'place', place.id, 'minor');
+  await moderator.delete(place.path);
+  await restore();
+  assert.equal(await opens(ben, place), false);
+  await decide(moderator, 'reports', filed, 'reject');
+  assert.equal(await opens(ben, place), true);
 });
 
 test('a moderator can set the zone, which stays until the point moves to another', async () => {

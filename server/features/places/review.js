@@ -40,6 +40,14 @@ export const listSuggestions = (context, page) =>
     page,
   );
 
+export const listRemoved = (context, page) =>
+  oldestFirst(
+    context,
+    'place',
+    sql`select id, name, type, country_code, created_at from places place where status = 'removed'`,
+    page,
+  );
+
 export const listOffers = (context, page) =>
   oldestFirst(
     context,

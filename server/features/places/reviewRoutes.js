@@ -4,8 +4,8 @@ import { idParams, instant, pageOf, pageQuery } from '../../../rules/fields.js';
 import { placeDecisionBody, placePatch } from '../../../rules/places.js';
 import { mediaSchema } from '../media/attachments.js';
 import { placeSchema, readPlace } from './directory.js';
-import { editPlace, removePlace } from './editing.js';
-import { decideOffer, decideSuggestion, listOffers, listSuggestions } from './review.js';
+import { editPlace, removePlace, restorePlace } from './editing.js';
+import { decideOffer, decideSuggestion, listOffers, listRemoved, listSuggestions } from './review.js';
 
 const config = { access: 'moderator' };
 const person = z.object({ id: z.string(), displayName: z.string() }).nullable();
@@ -13,6 +13,7 @@ const person = z.object({ id: z.string(), displayName: z.string() }).nullable();
 const suggestionSchema = placeSchema
   .pick({ id: true, name: true, type: true, description: true, countryCode: true, lat: true, lng: true })
   .extend({ suggestedBy: person, createdAt: instant });
+const removedSchema = placeSchema.pick({ id: true, name: true, type: true, countryCode: true });
 const offerSchema = z.object({
   id: z.string(),
   placeId: z.string(),
@@ -71,6 +72,28 @@ export function reviewRoutes(app, context) {
     { config, schema: { summary: 'Take a place out of the directory', params: idParams } },
     async ({ viewer, params }) => {
       await removePlace(context, viewer, params.id);
+      return {};
+    },
+  );
+
+  app.get(
+    '/moderation/removed-places',
+    {
+      config,
+      schema: {
+        summary: 'Places that a moderator took out',
+        querystring: pageQuery,
+        response: { 200: pageOf(removedSchema) },
+      },
+    },
+    ({ query }) => listRemoved(context, query),
+  );
+
+  app.post(
+    '/moderation/places/:id/restore',
+    { config, schema: { summary: 'Put a removed place back', params: idParams } },
+    async ({ viewer, params }) => {
+      await restorePlace(context, viewer, params.id);
       return {};
     },
   );
