@@ -1,5 +1,7 @@
 import fs from 'node:fs/promises';
 
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { milliseconds } from 'date-fns/milliseconds';
 import { unzipSync } from 'fflate';
 
 import { button, expect, field, test, text } from './support/fixtures.js';
@@ -54,6 +56,25 @@ test('acceptance check 2: an expired membership meets the Paywall, and Yearly op
   await button(page, 'Buy Yearly').click();
   await button(page, 'My profile').click();
   await expect(text(page, /^Premium$/)).toBeVisible();
+});
+
+test('the Paywall prices all three plans; Weekly renews, and Lifetime has no end', async ({ server, openApp }) => {
+  const robin = await server.join('Robin', { plan: null });
+  const membership = async () => (await robin.get('/me')).membership;
+  const page = await openApp(robin);
+  await expect(page.getByRole('radio')).toHaveText([/Weekly.*3\.99/, /Yearly.*59\.99/, /Lifetime.*149\.99/]);
+  await page.getByRole('radio', { name: /^Weekly/ }).click();
+  await button(page, 'Buy Weekly').click();
+  await expect(page.getByRole('tab', { name: 'Places' })).toBeVisible();
+
+  const weekLater = addMilliseconds((await membership()).periodEnd, milliseconds({ weeks: 1 })).toISOString();
+  for (const way of ['My profile', 'Settings', /^Membership/]) await button(page, way).click();
+  await button(page, 'Act out a renewal').click();
+  await expect.poll(membership).toMatchObject({ plan: 'weekly', state: 'active', periodEnd: weekLater });
+  await page.getByRole('radio', { name: /^Lifetime/ }).click();
+  await button(page, 'Buy Lifetime').click();
+  await expect(text(page, 'Yours for good.')).toBeVisible();
+  expect(await membership()).toMatchObject({ plan: 'lifetime', periodEnd: null });
 });
 
 test('a refused payment changes nothing, and a lapse in mid-use leads to the Paywall', async ({ server, openApp }) => {
@@ -117,4 +138,26 @@ test('a server that takes 10 seconds gets a retry toast', async ({ server, openA
   await button(page, 'Retry').click({ timeout: 20_000 });
   await expect(field(page, 'Code')).toBeVisible();
   expect(server.codeFor('slow@example.com')).toMatch(/^\d{6}$/);
+});
+
+test('signing out offline leaves no token on the device, and ends the session once the server is back', async ({
+  server,
+  openApp,
+}) => {
+  const robin = await server.join('Robin');
+  const page = await openApp(robin, 'settings');
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.route('**/auth/**', (route) => route.abort());
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(field(page, 'Email')).toBeVisible();
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  expect(await stored()).not.toContain(robin.token);
+
+  await page.reload();
+  await expect(field(page, 'Email')).toBeVisible();
+  expect((await robin.try.get('/me')).status).toBe(200);
+  await page.unroute('**/auth/**');
+  await expect.poll(async () => (await robin.try.get('/me')).status).toBe(401);
+  await expect.poll(stored).not.toMatch(/[0-9a-f]{64}/);
 });

@@ -26,3 +26,4 @@ export const appleBody = z.strictObject({
   nonce: appleValue,
   authorizationCode: appleValue.optional(),
 });
+export const revokeBody = z.strictObject({ tokenHash: z.hash('sha256', 'Give the SHA-256 of the token, in hex.') });

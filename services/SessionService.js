@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Image } from 'expo-image';
 
 import { loadAccountStores, wipeAccountStores } from '../stores/accountStores';
 import { dismissOverlays } from '../stores/overlayStore';
 import { storageKey } from '../stores/persistence';
 import { useSessionStore } from '../stores/sessionStore';
+import { useSignOutStore } from '../stores/signOutStore';
 import { api, apiEvents } from './ApiService';
+import { onBackOnline } from './ConnectionService';
 import { forgetServerData, queryClient, refresh } from './QueryService';
 import { tokenVault } from './tokenVault';
 
@@ -21,12 +24,30 @@ async function dropToken() {
   await Promise.all([forgetServerData(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
+const changeOwedSignOuts = (change) =>
+  useSignOutStore.setState(({ tokenHashes }) => ({ tokenHashes: change(tokenHashes) }));
+
+/** One that fails is tried again when the connection returns, and at the next start. */
+const reportSignOuts = () =>
+  Promise.allSettled(
+    useSignOutStore.getState().tokenHashes.map(async (tokenHash) => {
+      await api.post('/auth/revoke', { tokenHash });
+      await changeOwedSignOuts((owed) => owed.filter((other) => other !== tokenHash));
+    }),
+  );
+
 export const SessionService = {
   async restore() {
-    const [token, owner] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(OWNER_KEY), loadAccountStores()]);
+    const [token, owner] = await Promise.all([
+      tokenVault.read(),
+      AsyncStorage.getItem(OWNER_KEY),
+      loadAccountStores(),
+      useSignOutStore.persist.rehydrate(),
+    ]);
     // The iOS keychain outlives the app, and installing it again must not open the last member's account.
     if (!owner) await tokenVault.erase();
     useSessionStore.setState({ token: owner && token, restored: true });
+    reportSignOuts();
   },
 
   async begin(token) {
@@ -45,11 +66,15 @@ export const SessionService = {
     await AsyncStorage.removeItem(OWNER_KEY);
   },
 
+  /** Leaving must work without a connection, so the token goes at once and the server is told when it can be. */
   async signOut() {
-    // Leaving must work without a connection; the token is then gone from the only place that had it.
-    const telling = api.post('/auth/sign-out').catch(() => {});
-    await SessionService.forget();
-    await telling;
+    try {
+      const tokenHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, useSessionStore.getState().token);
+      await changeOwedSignOuts((owed) => [...owed, tokenHash]);
+    } finally {
+      await SessionService.forget();
+    }
+    await reportSignOuts();
   },
 
   async deleteAccount() {
@@ -61,3 +86,4 @@ export const SessionService = {
 
 apiEvents.on('unauthorized', dropToken);
 apiEvents.on('gateClosed', () => refresh('me'));
+onBackOnline(reportSignOuts);

@@ -175,6 +175,7 @@ test('only the routes named here are open without a membership', async () => {
     'GET /server',
     'POST /auth/apple',
     'POST /auth/email-code',
+    'POST /auth/revoke',
     'POST /auth/verify',
   ]);
   assert.deepEqual(

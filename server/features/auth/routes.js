@@ -1,12 +1,12 @@
 import Bowser from 'bowser';
 import { z } from 'zod';
 
-import { appleBody, emailCodeBody, verifyBody } from '../../../rules/auth.js';
+import { appleBody, emailCodeBody, revokeBody, verifyBody } from '../../../rules/auth.js';
 import { spend } from '../../platform/allowances.js';
 import { accountFor } from './accounts.js';
 import { createAppleSignIn } from './apple.js';
 import { redeemCode, sendCode } from './codes.js';
-import { endSession, startSession } from './sessions.js';
+import { endSession, revokeSession, startSession } from './sessions.js';
 
 const open = { access: 'public' };
 const session = { 200: z.object({ token: z.string() }) };
@@ -82,6 +82,22 @@ export function routes(app, context) {
     { config: { access: 'account' }, schema: { summary: 'End this session' } },
     async ({ viewer }) => {
       await endSession(context, viewer.id, viewer.sessionId);
+      return {};
+    },
+  );
+
+  app.post(
+    '/auth/revoke',
+    {
+      config: open,
+      schema: {
+        summary: 'End a session by the hash of its token',
+        description: 'Lets a device that signs out offline erase the token at once and tell the server later.',
+        body: revokeBody,
+      },
+    },
+    async ({ body }) => {
+      await revokeSession(context, body.tokenHash);
       return {};
     },
   );

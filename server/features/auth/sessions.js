@@ -46,5 +46,12 @@ export async function endSession({ db, live }, memberId, sessionId) {
   return Boolean(ended);
 }
 
+export async function revokeSession({ db, live }, tokenHash) {
+  const ended = await db.row(
+    sql`delete from sessions where token_hash = decode(${tokenHash}, 'hex') returning member_id`,
+  );
+  if (ended) live.accessChanged(ended.memberId);
+}
+
 export const forgetIdleSessions = ({ db, clock }) =>
   db.rows(sql`delete from sessions where last_used_at <= ${idleLimit(clock.now())}`);

@@ -1,5 +1,6 @@
-import { once } from 'node:events';
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
+import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 
 import fc from 'fast-check';
@@ -23,6 +24,10 @@ test('the handshake needs a member whose gate is open', async () => {
 
 for (const [change, { happen, code }] of Object.entries({
   'signs out': { code: SOCKET_CLOSE.signedOut, happen: (member) => member.post('/auth/sign-out') },
+  'has signed out offline': {
+    code: SOCKET_CLOSE.signedOut,
+    happen: ({ token }) => server.visitor.post('/auth/revoke', { tokenHash: hash('sha256', token) }),
+  },
   'deletes the account': { code: SOCKET_CLOSE.signedOut, happen: (member) => member.delete('/me') },
   'is suspended': {
     code: SOCKET_CLOSE.gateClosed,
