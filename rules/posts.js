@@ -62,3 +62,13 @@ export const reactionBody = z.strictObject({ kind: z.enum(REACTIONS) });
 export const commentText = text({ min: 1, max: COMMENT_MAX });
 
 export const commentBody = z.strictObject({ clientId, text: commentText, parentId: id.nullish() });
+
+export const HELD_POSTS_PER_CHECK = 100;
+
+export const heldPostsQuery = z.object({
+  ids: z
+    .string()
+    .describe('Post ids, separated by commas')
+    .transform((list) => list.split(','))
+    .pipe(z.array(id).max(HELD_POSTS_PER_CHECK)),
+});

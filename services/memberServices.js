@@ -1,6 +1,7 @@
 import { keepAreaFresh } from './nearbyArea';
 import { startChat } from './chat/startChat';
 import { PostOutbox } from './feed/PostOutbox';
+import { watchHeldPosts } from './feed/watchHeldPosts';
 import { watchOwnPlans } from './plans/ownPlans';
 import { SocketService } from './SocketService';
 import { watchModeration } from './watchModeration';
@@ -13,6 +14,7 @@ export const memberServices = [
   keepAreaFresh,
   startChat,
   PostOutbox.start,
+  watchHeldPosts,
   watchOwnPlans,
   // The socket comes last, so that the others hear it open.
   SocketService.start,

@@ -8,6 +8,11 @@ export const mapItems = (data, change) =>
 /** Call after a write: an answer already on its way was made without it, and would undo it on screen. */
 export const refetchOvertaken = (queryKey) => queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 
+export function heldPostIds() {
+  const pages = queryClient.getQueriesData({ queryKey: ['feed'] }).flatMap(([, data]) => data?.pages ?? []);
+  return [...new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)))];
+}
+
 /** Changes every cached copy of a post. */
 export function changePost(postId, change) {
   const apply = (post) => (post.id === postId ? { ...post, ...change(post) } : post);

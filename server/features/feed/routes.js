@@ -1,13 +1,21 @@
 import { z } from 'zod';
 
 import { id, idParams, pageOf, pageQuery } from '../../../rules/fields.js';
-import { commentBody, FEED_SCOPES, postBody, postPatch, reactionBody, REACTIONS } from '../../../rules/posts.js';
+import {
+  commentBody,
+  FEED_SCOPES,
+  heldPostsQuery,
+  postBody,
+  postPatch,
+  reactionBody,
+  REACTIONS,
+} from '../../../rules/posts.js';
 import { memberSchema } from '../members/card.js';
 import { listReactions, listStoryViewers, markStorySeen, react, withdrawReaction } from './audience.js';
 import { postSchema } from './card.js';
 import { addComment, commentSchema, listComments, removeComment } from './comments.js';
 import { createPost, deletePost, editPost } from './posts.js';
-import { readFeed, readMemberPosts, readPost, readStories } from './timelines.js';
+import { findVisibleIds, readFeed, readMemberPosts, readPost, readStories } from './timelines.js';
 
 const scopedQuery = pageQuery.extend({ scope: z.enum(FEED_SCOPES).default('everyone') });
 const storySchema = postSchema.extend({
@@ -25,6 +33,13 @@ const listById = (summary, item) => byId(summary, pageOf(item), { querystring: p
 function postRoutes(app, context) {
   app.get('/feed', schemaOf('Posts, newest first', pageOf(postSchema), { querystring: scopedQuery }), (request) =>
     readFeed(context, request.viewer, request.query),
+  );
+  app.get(
+    '/feed/visible',
+    schemaOf('Which of these posts you can still open', z.object({ ids: z.array(z.string()) }), {
+      querystring: heldPostsQuery,
+    }),
+    ({ viewer, query }) => findVisibleIds(context, viewer, query.ids),
   );
   app.get('/members/:id/posts', listById('A member’s posts', postSchema), ({ viewer, params, query }) =>
     readMemberPosts(context, viewer, params.id, query),

@@ -3,7 +3,7 @@ import { found } from '../../platform/errors.js';
 import { firstRows, readCursor, toPage } from '../../platform/paging.js';
 import { canSee, joinViewer } from '../members/visibility.js';
 import { selectPosts, toPost } from './card.js';
-import { canOpenPost, showsMember } from './visibility.js';
+import { canOpenPost, postIsVisible, showsMember } from './visibility.js';
 
 // Times are given as sub-selects. That hides them from the planner, which would otherwise plan anew on every call.
 
@@ -74,6 +74,13 @@ export async function readPost({ db, clock }, viewer, postId) {
   const source = sql`
     select post.* from posts post ${joinViewer(viewer.id)} where post.id = ${postId} and ${canOpenPost(now)}`;
   return toPost(found(await db.row(selectPosts(viewer, now, source))));
+}
+
+export async function findVisibleIds({ db, clock }, viewer, postIds) {
+  const ids = await db.column(sql`
+    select held.id from unnest(${postIds}::uuid[]) held (id) ${joinViewer(viewer.id)}
+    where ${postIsVisible(sql`held.id`, clock.now())}`);
+  return { ids };
 }
 
 const STORY_COLUMNS = sql`,

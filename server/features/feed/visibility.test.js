@@ -11,12 +11,13 @@ const server = await startTestServer();
 after(server.stop);
 const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 
-/** Whether each way to a post leads to it: the feed, its author's profile, its id and its files. */
+/** Whether each way to a post leads to it: the feed, its author's profile, a device’s check, its id and its files. */
 async function waysTo(member, post) {
   const profile = await member.try.get(`/members/${post.authorId}/posts`);
   const files = await Promise.all((post.repostOf ?? post).media.map(({ url }) => statusOf(member, url)));
   return [
     (await idsIn(member, '/feed')).includes(post.id),
+    (await member.get(`/feed/visible?ids=${randomUUID()},${post.id}`)).ids.includes(post.id),
     Boolean(profile.body.items?.some(({ id }) => id === post.id)),
     ...[await statusOf(member, `/posts/${post.id}`), ...files].map((status) => status !== 404),
   ];

@@ -1,0 +1,51 @@
+import { share } from '../server/testing/feed.js';
+import { button, expect, test, text } from './support/fixtures.js';
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const cutOffServer = (page) =>
+  page.route(
+    (url) => url.protocol === 'http:' && !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+
+test('posts of someone who blocks the viewer leave a loaded feed and the device, just as a deleted post does', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben, cy] = [await server.join('Ana'), await server.join('Ben'), await server.join('Cy')];
+  await share(cy, { text: 'Stays' });
+  const deleted = await share(cy, { text: 'Gone by deletion' });
+  await share(cy, { text: 'Gone with its original', repostOfId: (await share(ben, { text: 'Gone by a block' })).id });
+  const page = await openApp(ana, 'feed');
+  await page.clock.install();
+  await page.reload();
+  await expect(page.getByRole('article')).toHaveCount(4);
+  await expect.poll(() => stored(page)).toContain('Gone by a block');
+
+  await ben.put(`/blocks/${ana.id}`);
+  await cy.delete(`/posts/${deleted.id}`);
+  await page.clock.runFor(30_000);
+  await expect(page.getByRole('article').filter({ visible: true })).toHaveText([/Stays/]);
+  await expect.poll(() => stored(page)).not.toContain('Gone');
+});
+
+test('with no server, Places shows its saved copy under the Offline bar, and a purchase says it needs a connection', async ({
+  server,
+  openApp,
+}) => {
+  const robin = await server.join('Robin', { plan: 'weekly' });
+  const { membership } = await robin.get('/me');
+  const page = await openApp(robin, 'places');
+  const card = page.getByTestId('place-pager').getByRole('button').first();
+  await expect(card).toBeVisible();
+  await expect.poll(() => stored(page)).toContain(robin.email);
+  await cutOffServer(page);
+  await page.reload();
+  await expect(text(page, /^Offline/)).toBeVisible();
+  await expect(card).toBeVisible();
+
+  await page.goto(`${server.url}/app/membership`);
+  await button(page, 'Buy Yearly').click();
+  await expect(text(page, 'This needs a connection')).toBeVisible();
+  expect((await robin.get('/me')).membership).toEqual(membership);
+});
