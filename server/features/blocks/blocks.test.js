@@ -74,3 +74,27 @@ test('a deleted member’s name leaves the list', async () => {
   await robin.delete('/me');
   assert.deepEqual(idsOf(await blocker.get('/blocks')), []);
 });
+
+test('one side lifting a block while the other makes one leaves them apart', async () => {
+  const [one, other] = [await server.join('One'), await server.join('Other')];
+  await one.put(`/blocks/${other.id}`);
+  for (let round = 0; round < 20; round++) {
+    const [lifter, blocker] = round % 2 ? [other, one] : [one, other];
+    await Promise.all([lifter.delete(`/blocks/${blocker.id}`), blocker.put(`/blocks/${lifter.id}`)]);
+    assert.equal((await lifter.try.get(`/members/${blocker.id}`)).status, 404);
+    assert.equal((await blocker.try.get(`/members/${lifter.id}`)).status, 404);
+  }
+});
+
+test('two members who have each blocked hundreds are still kept apart', async () => {
+  const [one, other] = [await server.join('One'), await server.join('Other')];
+  await server.context.db.query(
+    `with crowd as (insert into members (created_at) select now() from generate_series(1, 300) returning id)
+    insert into blocks select blocker, id, now() from crowd, unnest($1::uuid[]) blocker`,
+    [[one.id, other.id]],
+  );
+  const status = async () => (await other.try.get(`/members/${one.id}`)).status;
+  assert.equal(await status(), 200);
+  await one.put(`/blocks/${other.id}`);
+  assert.equal(await status(), 404);
+});

@@ -6,11 +6,10 @@ import { raw, sql } from '../../platform/database/index.js';
 /** Brings in the asking member as `viewer`, the alias that these conditions expect. */
 export const joinViewer = (viewerId) => sql`join members viewer on viewer.id = ${viewerId}`;
 
-// `offset 0` keeps each of these an index lookup. Without it the planner may hash a whole table, for a page of 20.
-const hasBlocked = (blocker, blocked) =>
-  `exists (select from blocks where blocker_id = ${blocker}.id and blocked_id = ${blocked}.id offset 0)`;
-
-export const blockBetween = (one, other) => raw(`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`);
+/** Each of the two lists the other. The shorter list is read, as a long one is stored outside its row. */
+export const blockBetween = (one, other) =>
+  raw(`(case when pg_column_size(${one}.blocked_with) < pg_column_size(${other}.blocked_with)
+    then ${other}.id = any (${one}.blocked_with) else ${one}.id = any (${other}.blocked_with) end is true)`);
 
 export const hidesFrom = (member, viewer) => raw(`(${viewer}.account_type = any (${member}.hidden_from))`);
 
@@ -33,6 +32,7 @@ export const isPaidUp = (member, now) =>
 export const isTakingPart = (member, now) =>
   sql`(${raw(member)}.status = 'active' and (${raw(member)}.role = 'moderator' or ${isPaidUp(member, now)}))`;
 
+// `offset 0` keeps each of these an index lookup. Without it the planner may hash a whole table, for a page of 20.
 export const areFriends = (one, other) =>
   raw(`exists (select from friendships where member_id = ${one}.id and friend_id = ${other}.id offset 0)`);
 
