@@ -42,6 +42,9 @@ export function choiceOf(kind) {
   return kind.startsWith('plan_') ? 'plans' : (CHOICE_OF_KIND[kind] ?? null);
 }
 
+/** What the entries of a thread point at. All those of one thread point at the same type. */
+export const THREADED_SUBJECTS = ['post', 'comment'];
+
 /** Responses of one kind to one post share a thread, which the list shows as one entry. */
 export function threadOf({ kind, subjectId, detail }) {
   return ['comments', 'reactions'].includes(choiceOf(kind)) ? `${kind} ${detail.postId ?? subjectId}` : null;

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { choiceOf, threadOf } from '../../../rules/notifications.js';
 import { sql } from '../../platform/database/index.js';
-import { readEntries, seesActor } from './entries.js';
+import { readAdded, seesActor, unseenByPlanner } from './entries.js';
 
 const KEPT_DAYS = 90;
 // However popular a post becomes, its entry costs no more than this to read.
@@ -27,15 +27,13 @@ export async function notify(context, { recipientIds, actorId = null, kind, subj
     select viewer.id, ${actorId}, ${kind}, ${subjectType}, ${subjectId}, ${detail}, ${choiceOf(kind)}, ${thread},
       ${context.clock.now()}
     from members viewer
-    where viewer.id = any (${recipientIds}::uuid[]) and viewer.id is distinct from ${actorId}
+    where viewer.id = any (${unseenByPlanner(recipientIds)}) and viewer.id is distinct from ${actorId}
       and ${seesActor(sql`${actorId}::uuid`)}
     returning id`);
   if (added.length === 0) return;
 
   if (thread) await trimThread(context, recipientIds, thread);
-  // The subquery hides the ids from the planner, which then plans this large query once rather than each time.
-  const justAdded = sql`notice.id = any ((select ${added}::uuid[])::uuid[])`;
-  for (const { recipientId, ...entry } of await readEntries(context, justAdded)) {
+  for (const { recipientId, ...entry } of await readAdded(context, subjectType, added)) {
     context.live.send([recipientId], 'notification.new', entry);
   }
 }
