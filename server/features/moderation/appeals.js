@@ -53,9 +53,10 @@ const ofSanction = (column) => sql`(select ${column} from sanctions sanction whe
 
 export const appealQueue = {
   table: 'appeals',
-  waiting: sql`item.state = 'open' and ${ofSanction(sql`
-    member_id <> viewer.id and not exists (select from report_parties where case_id = sanction.case_id and member_id = viewer.id)
-    and (moderator_id is distinct from viewer.id or ${noOtherModerator('sanction.member_id')})`)}`,
+  waiting: sql`item.state = 'open' and exists (
+    select from sanctions sanction where sanction.id = item.id and member_id <> viewer.id
+      and not exists (select from report_parties where case_id = sanction.case_id and member_id = viewer.id)
+      and (moderator_id is distinct from viewer.id or ${noOtherModerator('sanction.member_id')}))`,
   since: 'created_at',
   columns: sql`item.text, ${ofSanction(memberFile('sanction.member_id'))} as member,
     ${ofSanction(sql`json_build_object(

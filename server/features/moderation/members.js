@@ -8,7 +8,7 @@ import { conflict, found, invalid } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 import { extendMembership } from '../membership/membership.js';
-import { asLiteral } from '../people/search.js';
+import { asLiteral, searchFor } from '../people/search.js';
 import { requireAdult } from '../profile/profile.js';
 import { audit } from './audit.js';
 import { fileSchema, lockOtherMember, memberFile } from './memberFile.js';
@@ -26,14 +26,8 @@ export const recordSchema = fileSchema.extend({
 
 const reachable = sql`member.id <> viewer.id and member.status <> 'deleted'`;
 
-/** By part of a name or username, or by a whole email address. Without a query, the suspended. */
-export async function findMembers({ db }, moderator, { q, cursor, limit }) {
+async function listMembers({ db }, moderator, { cursor, limit }, matches) {
   const after = readCursor(cursor);
-  const [folded] = await db.column(sql`select fold_for_search(${q ?? ''})`);
-  const pattern = `%${asLiteral(folded.replace(/^@/, ''))}%`;
-  const matches = q
-    ? sql`(member.search_text like ${pattern} or member.email = lower(${q}))`
-    : sql`member.status = 'suspended'`;
   const rows = await db.rows(sql`
     select member.id, member.created_at, ${memberFile('member.id')} as file from members member ${joinViewer(moderator.id)}
     where ${reachable} and ${matches}
@@ -41,6 +35,15 @@ export async function findMembers({ db }, moderator, { q, cursor, limit }) {
     order by member.created_at desc, member.id desc limit ${limit + 1}`);
   const { items, next } = toPage(rows, limit);
   return { items: items.map(({ file }) => file), next };
+}
+
+/** By part of a name or username, or by a whole email address. Without a query, the suspended. */
+export function findMembers(context, moderator, { q, ...page }) {
+  if (!q) return listMembers(context, moderator, page, sql`member.status = 'suspended'`);
+  return searchFor(context, q, (context, folded) => {
+    const matches = sql`(member.search_text like ${`%${asLiteral(folded)}%`} or member.email = lower(${q}))`;
+    return listMembers(context, moderator, page, matches);
+  });
 }
 
 /** The count of reports filed leaves out those about the viewer, who could otherwise work out who sent one. */

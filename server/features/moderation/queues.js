@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { empty, raw, sql } from '../../platform/database/index.js';
 import { conflict } from '../../platform/errors.js';
-import { readCursor, timeAndId, toPage } from '../../platform/paging.js';
+import { firstRows, readCursor, timeAndId, toPage } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 
 /*
@@ -23,10 +23,11 @@ export async function listQueue({ db }, viewer, queue, { cursor, limit }) {
   const { routine, columns, since } = queue;
   const order = raw(`${routine ? `(${routine}), ` : ''}item.${since}, item.id`);
   const start = after && sql`${routine ? sql`${after[2]}, ` : empty}${after[0]}, ${after[1]}`;
-  const rows = await db.rows(sql`
+  const waiting = sql`
     select item.id, item.${raw(since)} as created_at, ${raw(routine ?? 'true')} as routine, ${columns}
     ${waitingFor(viewer, queue)} ${after ? sql`and (${order}) > (${start})` : empty}
-    order by ${order} limit ${limit + 1}`);
+    order by ${order}`;
+  const rows = await db.rows(firstRows(waiting, limit + 1));
   return toPage(rows, limit, (row) => [row.createdAt, row.id, row.routine]);
 }
 

@@ -79,7 +79,8 @@ const approvedPhoto = sql`(select approved_photo_id from members where id = item
 
 export const verificationQueue = {
   table: 'verifications',
-  waiting: sql`item.state = 'pending' and ${approvedPhoto} is not null
+  waiting: sql`item.state = 'pending' and not exists (
+      select from members where id = item.member_id and (approved_photo_id is null or status = 'deleted'))
     and (item.member_id <> viewer.id or ${noOtherModerator()})`,
   since: 'submitted_at',
   columns: sql`item.pose, '/media/' || item.selfie_id as selfie_url, ${approvedPhoto} as photo_id,

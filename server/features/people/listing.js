@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ACTIVITY_BANDS, NEARBY_BANDS } from '../../../rules/people.js';
 import { EXPERIENCES } from '../../../rules/profile.js';
-import { raw, sql } from '../../platform/database/index.js';
+import { join, raw, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { memberCard, memberSchema } from '../members/card.js';
 import { canSee, isTakingPart, notReported } from '../members/visibility.js';
@@ -36,17 +36,28 @@ export const isListed = (now) => sql`(
   member.id <> viewer.id and ${isTakingPart('member', now)} and ${canSee('member')} and ${notReported('member.id')})`;
 
 /**
- * Pages through a list made of parts, each read off its own index. A part is `read(afterKey, count)`, and gives
- * `{key, person}` in the order of `key`. A cursor holds the part's number and a key, both already on the page.
+ * Pages through a list made of parts, each read off its own index. A part is `{select(afterKey, count), distance}`,
+ * whose query gives `id` and `key` in the order of `key`. A cursor holds the part's number and a key, both already on
+ * the page. Each part is limited to the room that those before it left, so one that is not needed never runs.
  */
-export async function pageThroughParts(parts, keySchema, { cursor, limit }) {
+export async function pageThroughParts({ db }, now, parts, keySchema, { cursor, limit }) {
   const [firstPart, afterKey] = readCursor(cursor, z.tuple([z.int().min(0), keySchema])) ?? [0, null];
-  const rows = [];
-  for (let part = firstPart; part < parts.length && rows.length <= limit; part++) {
-    const found = await parts[part](part === firstPart ? afterKey : null, limit + 1 - rows.length);
-    rows.push(...found.map((row) => ({ ...row, part })));
-  }
-  return toPeoplePage(rows, limit, ({ part, key }) => [part, key]);
+  const upTo = (part) => raw(`up_to_${part}`);
+  const steps = parts.map(({ select }, part) => {
+    const count = part < firstPart ? 0 : limit + 1;
+    const take = (taken) => sql`
+      select ${raw(String(part))} as part, id, key from (${select(part === firstPart ? afterKey : null, count)}) found
+      order by key limit greatest(0, ${count} - ${taken})`;
+    if (part === 0) return sql`${upTo(0)} as (${take(raw('0'))})`;
+    const earlier = upTo(part - 1);
+    return sql`${upTo(part)} as (table ${earlier} union all (${take(sql`(select count(*) from ${earlier})`)}))`;
+  });
+  const rows = await db.rows(sql`
+    with ${join(steps)}
+    select part, key, (select ${personCard(now)} from members member where member.id = picked.id) as person
+    from ${upTo(parts.length - 1)} picked order by part, key`);
+  const withDistances = rows.map((row) => ({ ...row, distance: parts[row.part].distance }));
+  return toPeoplePage(withDistances, limit, ({ part, key }) => [part, key]);
 }
 
 export function toPeoplePage(rows, limit, keyOf) {

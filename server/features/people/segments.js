@@ -4,7 +4,7 @@ import { id } from '../../../rules/fields.js';
 import { cellsAround } from '../../../rules/geohash.js';
 import { ACTIVITY_BANDS, NEARBY_BANDS, NEW_MEMBER_DAYS } from '../../../rules/people.js';
 import { empty, raw, sql } from '../../platform/database/index.js';
-import { readCursor } from '../../platform/paging.js';
+import { firstRows, readCursor } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 import { isListed, pageThroughParts, personCard, toPeoplePage, utcDay } from './listing.js';
 
@@ -18,23 +18,18 @@ const daysBefore = (now, days) => new Date(now - milliseconds({ days }));
  * is by id, which is random and so tells nothing finer than the band. It starts at the viewer's own id and wraps
  * round, so that the same few are not at the top for everyone.
  */
-function listBands({ db, clock }, viewer, bands, page) {
-  const now = clock.now();
-  const read =
-    ({ slots, match, distance = null }, from, to) =>
-    (afterId, count) =>
-      db.rows(sql`
-        select member.id as key, ${personCard(now)} as person, ${distance}::text as distance
-        from (
-          select found.id from unnest(${slots}) slot ${joinViewer(viewer.id)}, lateral (
-            select member.id from members member
-            where ${match} and member.id > ${afterId ?? from} and member.id <= ${to} and ${isListed(now)}
-            order by member.id limit ${count}) found
-          order by found.id limit ${count}) picked
-        join members member on member.id = picked.id order by member.id`);
-
-  const parts = bands.flatMap((band) => [read(band, viewer.id, LAST_ID), read(band, FIRST_ID, viewer.id)]);
-  return pageThroughParts(parts, id, page);
+function listBands(context, viewer, bands, page) {
+  const now = context.clock.now();
+  const part = ({ slots, match, distance }, from, to) => ({
+    distance,
+    select: (afterId, count) => sql`
+      select member.id, member.id as key from unnest(${slots}) slot ${joinViewer(viewer.id)}, lateral (
+        select member.id from members member
+        where ${match} and member.id > ${afterId ?? from} and member.id <= ${to} and ${isListed(now)}
+        order by member.id limit ${count}) member`,
+  });
+  const parts = bands.flatMap((band) => [part(band, viewer.id, LAST_ID), part(band, FIRST_ID, viewer.id)]);
+  return pageThroughParts(context, now, parts, id, page);
 }
 
 function listActive(context, viewer, page) {
@@ -67,11 +62,12 @@ async function listNearby(context, viewer, page) {
 async function listNew({ db, clock }, viewer, { cursor, limit }) {
   const now = clock.now();
   const after = readCursor(cursor);
-  const rows = await db.rows(sql`
+  const newest = sql`
     select member.id, member.joined_at, ${personCard(now)} as person from members member ${joinViewer(viewer.id)}
     where member.joined_at > ${daysBefore(now, NEW_MEMBER_DAYS)} and ${isListed(now)}
       ${after ? sql`and (member.joined_at, member.id) < (${new Date(after[0])}, ${after[1]})` : empty}
-    order by member.joined_at desc, member.id desc limit ${limit + 1}`);
+    order by member.joined_at desc, member.id desc`;
+  const rows = await db.rows(firstRows(newest, limit + 1));
   return toPeoplePage(rows, limit, (row) => [row.joinedAt, row.id]);
 }
 
