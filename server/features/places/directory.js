@@ -105,21 +105,25 @@ export const indexSchema = z.object({
   columns: z.object(eachField((field) => z.array(INDEX_FIELDS[field]))).nullable(),
 });
 
+// A gallery is sorted first, so that its pictures are checked only until one may be shown.
+const covers = (viewer) => sql`
+  select gallery.place_id, '/media/' || cover.id as url, cover.kind
+  from (select distinct place_id from place_pictures) gallery ${joinViewer(viewer.id)}, lateral (
+    select * from (
+      select media.*, picture.status, picture.offered_by, picture.place_id
+      from place_pictures picture join media on media.id = picture.media_id where picture.place_id = gallery.place_id
+      order by media.kind = 'video' desc, picture.created_at desc, picture.id offset 0) picture
+    where ${pictureIsShown('picture')} limit 1) cover`;
+
 /**
  * All that the cards show of every place, so that the app can sort by distance without asking for the nearest.
  * Those with a picture come first, and random ids mix the rest. `columns` is null if the caller has this version.
  */
 export async function readIndex({ db }, viewer, knownVersion) {
   const rows = await db.rows(sql`
-    with cover as (
-      select distinct on (picture.place_id) picture.place_id, '/media/' || media.id as url, media.kind
-      from place_pictures picture, lateral (
-        select media.* from media ${joinViewer(viewer.id)}
-        where media.id = picture.media_id and ${pictureIsShown('media')} offset 0) media
-      order by picture.place_id, media.kind = 'video' desc, picture.created_at desc, picture.id)
     select place.id, name, type, country_code, round(lat::numeric, 5) as lat, round(lng::numeric, 5) as lng, time_zone,
       round(rating_avg::numeric, 1) as rating_avg, cover.url as cover_url, cover.kind as cover_kind
-    from places place ${joinViewer(viewer.id)} left join cover on cover.place_id = place.id
+    from places place ${joinViewer(viewer.id)} left join (${covers(viewer)}) cover on cover.place_id = place.id
     where ${placeIsShown('place')}
     order by cover.url is null, place.id`);
   const columns = eachField((field) => rows.map((row) => row[field]));

@@ -43,11 +43,20 @@ export const planCountsSchema = z.object({ hosted: z.int(), attended: z.int() })
 
 const isoInstant = (column) => raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 
-/** The viewer's friends who are going and have not kept their names off the list. */
+/**
+ * The viewer's friends who are going and have not kept their names off the list.
+ * Friendship is asked of the seat, so that the rows of all the other guests are never read.
+ */
 export const fromFriendsGoing = sql`
-  from plan_members seat join members guest on guest.id = seat.member_id
+  from plan_members seat cross join lateral (select seat.member_id as id) seated join members guest using (id)
   where seat.plan_id = plan.id and seat.status in ('going', 'host')
-    and ${areFriends('viewer', 'guest')} and ${canSeeGuest}`;
+    and ${areFriends('viewer', 'seated')} and ${canSeeGuest}`;
+
+const friendsGoing = (now) => sql`(
+  select jsonb_build_object('count', total, 'faces', array(
+    select (select ${memberCard('face', now)} from members face where face.id = face_id)
+    from unnest(ids[:${FACES}]) with ordinality faces (face_id, place) order by place))
+  from (select count(*) as total, array_agg(guest.id order by seat.turn) as ids ${fromFriendsGoing}) friends)`;
 
 /** What and where a plan is, and where the viewer stands with it. It names no member. */
 export const planOutline = sql`jsonb_build_object(
@@ -66,10 +75,7 @@ export const planCard = (now) => sql`(${planOutline} || jsonb_build_object(
   'capacity', plan.capacity, 'attendeeCount', plan.attendee_count,
   'full', plan.attendee_count >= plan.capacity is true,
   'needsApproval', plan.needs_approval, 'newcomerFriendly', plan.newcomer_friendly, 'invitation', mine.invitation,
-  'friendsGoing', (
-    select jsonb_build_object(
-      'count', count(*), 'faces', coalesce((array_agg(${memberCard('guest', now)} order by seat.turn))[:${FACES}], '{}'))
-    ${fromFriendsGoing})))`;
+  'friendsGoing', ${friendsGoing(now)}))`;
 
 /** The card of a plan that a post or a message points at, or null unless `viewer` may see that plan. */
 export const sharedPlanCard = (planId, now) =>

@@ -108,8 +108,13 @@ async function listWhere({ db }, viewer, now, { when, cursor, limit }, { column,
   return toPage(plans, limit, (plan) => [plan.startsAt, plan.id]);
 }
 
-/** Any part of the plan falls on this week's Saturday or Sunday, by the place's clocks. */
-const isThisWeekend = (now) => sql`plan.starts_at < ${new Date(+now + milliseconds({ days: 8 }))} and exists (
+// Clocks run from 12 hours behind UTC to 14 ahead, so Saturday first comes on Friday at 10:00 UTC.
+const earliestSaturday = (now) =>
+  sql`(select date_trunc('week', ${now}::timestamptz - interval '12 hours') + interval '4 days 10 hours')`;
+
+/** Any part of the plan falls on this week's Saturday or Sunday, by the place's clocks. The bounds spare looking it up. */
+const isThisWeekend = (now) => sql`plan.starts_at < ${new Date(+now + milliseconds({ days: 8 }))}
+  and plan.ends_at > ${earliestSaturday(now)} and exists (
   select from places, date_trunc('week', ${now}::timestamptz at time zone time_zone) monday
   where places.id = plan.place_id
     and plan.starts_at at time zone time_zone < monday + interval '7 days'
