@@ -12,7 +12,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  const digestStringAsync = async (algorithm, text) => hash(algorithm, text);
+  return { CryptoDigestAlgorithm: { SHA256: 'SHA-256' }, digestStringAsync, randomUUID };
+});
 
 jest.mock('expo-image', () => {
   const { createElement } = require('react');

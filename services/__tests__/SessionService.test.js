@@ -1,9 +1,13 @@
+import { hash } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 
 import { answerWith } from '../../jest/render';
 import { keepDraft, useDraftStore } from '../../stores/chat/draftStore';
 import { confirm, showToast, useOverlayStore } from '../../stores/overlayStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { useSignOutStore } from '../../stores/signOutStore';
 import { api } from '../ApiService';
 import { showError } from '../ErrorService';
 import { queryClient } from '../QueryService';
@@ -59,4 +63,16 @@ test('a session outlives a restart, but not removing the app', async () => {
   await AsyncStorage.clear();
   await SessionService.restore();
   expect([useSessionStore.getState().token, await tokenVault.read()]).toEqual([null, null]);
+});
+
+test('a sign-out that the server missed is reported at the next start, by the hash alone', async () => {
+  answerWith({ 'POST /auth/revoke': () => Promise.reject(new Error('No route')) });
+  await SessionService.signOut();
+  expect(await tokenVault.read()).toBeNull();
+
+  const calls = answerWith({ 'POST /auth/revoke': {} });
+  await SessionService.restore();
+  await waitFor(() => expect(useSignOutStore.getState().tokenHashes).toEqual([]));
+  expect(calls.at(-1).body).toEqual({ tokenHash: hash('sha256', 'token of ana') });
+  expect(JSON.stringify(calls)).not.toContain('token of ana');
 });
