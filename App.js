@@ -1,4 +1,5 @@
 import './locales';
+import './services/accountData';
 
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';

@@ -36,8 +36,8 @@ export function AppNavigator() {
       <BottomSheetModalProvider>
         <Pages.Navigator UNSTABLE_routeNamesChangeBehavior="lastUnhandled" screenOptions={{ headerShown: false }}>
           <Pages.Group navigationKey={gate}>
-            {routesAt(gate, account.data?.role).map(({ name, component, options }) => (
-              <Pages.Screen key={name} name={name} component={component} options={options} />
+            {routesAt(gate, account.data?.role).map(({ name, getComponent, options }) => (
+              <Pages.Screen key={name} name={name} getComponent={getComponent} options={options} />
             ))}
           </Pages.Group>
         </Pages.Navigator>

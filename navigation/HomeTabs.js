@@ -16,11 +16,11 @@ import { CapsuleTabBar } from './CapsuleTabBar';
 const Tabs = createBottomTabNavigator();
 
 export const TABS = [
-  { name: 'Places', path: 'places', icon: 'compass', component: PlacesScreen },
-  { name: 'Feed', path: 'feed', icon: 'newspaper', component: FeedScreen },
-  { name: 'Plans', path: 'plans', icon: 'sunny', component: PlansScreen },
-  { name: 'People', path: 'people', icon: 'people', component: PeopleScreen },
-  { name: 'Chats', path: 'chats', icon: 'chatbubbles', component: ChatsScreen },
+  { name: 'Places', path: 'places', icon: 'compass', getComponent: () => PlacesScreen },
+  { name: 'Feed', path: 'feed', icon: 'newspaper', getComponent: () => FeedScreen },
+  { name: 'Plans', path: 'plans', icon: 'sunny', getComponent: () => PlansScreen },
+  { name: 'People', path: 'people', icon: 'people', getComponent: () => PeopleScreen },
+  { name: 'Chats', path: 'chats', icon: 'chatbubbles', getComponent: () => ChatsScreen },
 ];
 
 /** Tabs are clear and stay mounted, so those behind would show through on the web. */
@@ -40,11 +40,11 @@ export function HomeTabs() {
         screenLayout={({ children }) => <ShownWhenFocused>{children}</ShownWhenFocused>}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.clear } }}
       >
-        {TABS.map(({ name, path, icon, component }) => (
+        {TABS.map(({ name, path, icon, getComponent }) => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ icon, tabBarLabel: t(`tabs.${path}`), tabBarBadge: badges[name] }}
           />
         ))}

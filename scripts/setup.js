@@ -8,7 +8,17 @@ import { ROOT, run } from './run.js';
 
 const WEB_BUILD = path.join(ROOT, 'dist/web');
 const APP_SOURCES = [
-  ...['App.js', 'index.js', 'app.config.js', 'package-lock.json', 'assets', 'components', 'constants', 'hooks'],
+  ...[
+    'App.js',
+    'index.js',
+    'app.config.js',
+    'metro.config.cjs',
+    'package-lock.json',
+    'assets',
+    'components',
+    'constants',
+    'hooks',
+  ],
   ...['locales', 'navigation', 'rules', 'services', 'stores', 'utils', 'views'],
 ];
 

@@ -4,8 +4,8 @@ import { MembershipScreen } from '../../views/membership/MembershipScreen';
 import { PaywallScreen } from '../../views/membership/PaywallScreen';
 
 export const accountRoutes = [
-  { name: 'SignIn', component: SignInScreen, path: 'sign-in', gates: ['signedOut'] },
-  { name: 'Setup', component: SetupScreen, path: 'setup', gates: ['setup'] },
-  { name: 'Paywall', component: PaywallScreen, path: 'join', gates: ['paywall'] },
-  { name: 'Membership', component: MembershipScreen, path: 'membership', gates: ['open', 'paywall'] },
+  { name: 'SignIn', getComponent: () => SignInScreen, path: 'sign-in', gates: ['signedOut'] },
+  { name: 'Setup', getComponent: () => SetupScreen, path: 'setup', gates: ['setup'] },
+  { name: 'Paywall', getComponent: () => PaywallScreen, path: 'join', gates: ['paywall'] },
+  { name: 'Membership', getComponent: () => MembershipScreen, path: 'membership', gates: ['open', 'paywall'] },
 ];

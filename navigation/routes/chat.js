@@ -3,7 +3,11 @@ import { FriendsScreen } from '../../views/chat/FriendsScreen';
 import { ViewOnceScreen } from '../../views/chat/ViewOnceScreen';
 
 export const chatRoutes = [
-  { name: 'Conversation', component: ConversationScreen, path: 'chats/:conversationId' },
-  { name: 'Friends', component: FriendsScreen, path: 'friends' },
-  { name: 'ViewOnce', component: ViewOnceScreen, options: { presentation: 'fullScreenModal', animation: 'none' } },
+  { name: 'Conversation', getComponent: () => ConversationScreen, path: 'chats/:conversationId' },
+  { name: 'Friends', getComponent: () => FriendsScreen, path: 'friends' },
+  {
+    name: 'ViewOnce',
+    getComponent: () => ViewOnceScreen,
+    options: { presentation: 'fullScreenModal', animation: 'none' },
+  },
 ];

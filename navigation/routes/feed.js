@@ -4,8 +4,8 @@ import { PostScreen } from '../../views/feed/PostScreen';
 import { StoriesScreen } from '../../views/feed/StoriesScreen';
 
 export const feedRoutes = [
-  { name: 'Post', component: PostScreen, path: 'posts/:postId' },
-  { name: 'Composer', component: ComposerScreen },
-  { name: 'PostEditor', component: PostEditorScreen },
-  { name: 'Stories', component: StoriesScreen, options: { animation: 'fade' } },
+  { name: 'Post', getComponent: () => PostScreen, path: 'posts/:postId' },
+  { name: 'Composer', getComponent: () => ComposerScreen },
+  { name: 'PostEditor', getComponent: () => PostEditorScreen },
+  { name: 'Stories', getComponent: () => StoriesScreen, options: { animation: 'fade' } },
 ];

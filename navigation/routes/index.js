@@ -10,11 +10,11 @@ import { placeRoutes } from './places';
 import { planRoutes } from './plans';
 
 /**
- * A route is `{name, component, path, gates, moderatorsOnly, options}`. It exists only at its `gates`, by default
- * `['open']`, and the first route of a gate is where that gate leads.
+ * A route is `{name, getComponent, path, gates, moderatorsOnly, options}`. It exists only at its `gates`, by default
+ * `['open']`, and the first route of a gate is where that gate leads. A screen's code runs when it is first got.
  */
 export const ROUTES = [
-  { name: 'Home', component: HomeTabs },
+  { name: 'Home', getComponent: () => HomeTabs },
   ...accountRoutes,
   ...moderationRoutes,
   ...peopleRoutes,

@@ -1,3 +1,5 @@
 import { MediaViewerScreen } from '../../views/media/MediaViewerScreen';
 
-export const mediaRoutes = [{ name: 'MediaViewer', component: MediaViewerScreen, options: { animation: 'fade' } }];
+export const mediaRoutes = [
+  { name: 'MediaViewer', getComponent: () => MediaViewerScreen, options: { animation: 'fade' } },
+];

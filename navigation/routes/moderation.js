@@ -9,17 +9,17 @@ import { SuspendedScreen } from '../../views/moderation/SuspendedScreen';
 import { VerificationScreen } from '../../views/moderation/VerificationScreen';
 
 const consoleRoutes = [
-  { name: 'Moderation', component: ConsoleScreen, path: 'moderation' },
-  { name: 'MemberFinder', component: MemberFinderScreen, path: 'moderation/members' },
-  { name: 'MemberRecord', component: MemberRecordScreen, path: 'moderation/members/:memberId' },
-  { name: 'DecidedReports', component: DecidedReportsScreen, path: 'moderation/decided' },
-  { name: 'AuditLog', component: AuditLogScreen, path: 'moderation/log' },
-  { name: 'GifLibrary', component: GifLibraryScreen, path: 'moderation/gifs' },
+  { name: 'Moderation', getComponent: () => ConsoleScreen, path: 'moderation' },
+  { name: 'MemberFinder', getComponent: () => MemberFinderScreen, path: 'moderation/members' },
+  { name: 'MemberRecord', getComponent: () => MemberRecordScreen, path: 'moderation/members/:memberId' },
+  { name: 'DecidedReports', getComponent: () => DecidedReportsScreen, path: 'moderation/decided' },
+  { name: 'AuditLog', getComponent: () => AuditLogScreen, path: 'moderation/log' },
+  { name: 'GifLibrary', getComponent: () => GifLibraryScreen, path: 'moderation/gifs' },
 ];
 
 export const moderationRoutes = [
-  { name: 'Suspended', component: SuspendedScreen, path: 'suspended', gates: ['suspended'] },
-  { name: 'Standing', component: StandingScreen, path: 'standing', gates: ['open', 'paywall', 'suspended'] },
-  { name: 'Verification', component: VerificationScreen, path: 'verification' },
+  { name: 'Suspended', getComponent: () => SuspendedScreen, path: 'suspended', gates: ['suspended'] },
+  { name: 'Standing', getComponent: () => StandingScreen, path: 'standing', gates: ['open', 'paywall', 'suspended'] },
+  { name: 'Verification', getComponent: () => VerificationScreen, path: 'verification' },
   ...consoleRoutes.map((route) => ({ ...route, moderatorsOnly: true })),
 ];

@@ -9,10 +9,10 @@ import { SettingsScreen } from '../../views/settings/SettingsScreen';
 const gates = ['open', 'paywall', 'suspended'];
 
 export const peopleRoutes = [
-  { name: 'Member', component: MemberScreen, path: 'members/:memberId' },
-  { name: 'MyProfile', component: MyProfileScreen, path: 'me' },
-  { name: 'ProfileEditor', component: ProfileEditorScreen, path: 'me/edit' },
-  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
-  { name: 'Settings', component: SettingsScreen, path: 'settings', gates },
-  { name: 'Blocked', component: BlockedScreen, path: 'settings/blocked', gates },
+  { name: 'Member', getComponent: () => MemberScreen, path: 'members/:memberId' },
+  { name: 'MyProfile', getComponent: () => MyProfileScreen, path: 'me' },
+  { name: 'ProfileEditor', getComponent: () => ProfileEditorScreen, path: 'me/edit' },
+  { name: 'Notifications', getComponent: () => NotificationsScreen, path: 'notifications' },
+  { name: 'Settings', getComponent: () => SettingsScreen, path: 'settings', gates },
+  { name: 'Blocked', getComponent: () => BlockedScreen, path: 'settings/blocked', gates },
 ];

@@ -3,7 +3,7 @@ import { PlaceScreen } from '../../views/places/PlaceScreen';
 import { SuggestPlaceScreen } from '../../views/places/SuggestPlaceScreen';
 
 export const placeRoutes = [
-  { name: 'Place', component: PlaceScreen, path: 'places/:placeId' },
-  { name: 'SuggestPlace', component: SuggestPlaceScreen },
-  { name: 'PlaceEditor', component: PlaceEditorScreen, moderatorsOnly: true },
+  { name: 'Place', getComponent: () => PlaceScreen, path: 'places/:placeId' },
+  { name: 'SuggestPlace', getComponent: () => SuggestPlaceScreen },
+  { name: 'PlaceEditor', getComponent: () => PlaceEditorScreen, moderatorsOnly: true },
 ];

@@ -3,7 +3,7 @@ import { PlanFormScreen } from '../../views/plans/PlanFormScreen';
 import { PlanScreen } from '../../views/plans/PlanScreen';
 
 export const planRoutes = [
-  { name: 'Plan', component: PlanScreen, path: 'plans/:planId' },
-  { name: 'PlanForm', component: PlanFormScreen },
-  { name: 'MyPlans', component: MyPlansScreen, path: 'my-plans', gates: ['open', 'paywall', 'suspended'] },
+  { name: 'Plan', getComponent: () => PlanScreen, path: 'plans/:planId' },
+  { name: 'PlanForm', getComponent: () => PlanFormScreen },
+  { name: 'MyPlans', getComponent: () => MyPlansScreen, path: 'my-plans', gates: ['open', 'paywall', 'suspended'] },
 ];
