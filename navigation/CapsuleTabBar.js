@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -33,6 +34,7 @@ export function CapsuleTabBar({ state, descriptors, navigation }) {
           {state.routes.map((route, index) => {
             const { tabBarLabel: name, tabBarBadge: count, icon } = descriptors[route.key].options;
             const selected = index === state.index;
+            const tone = selected ? 'onAccent' : 'muted';
             return (
               <Touchable
                 haptic
@@ -43,10 +45,13 @@ export function CapsuleTabBar({ state, descriptors, navigation }) {
                 onPress={() => open(route)}
                 style={styles.cell}
               >
-                <View style={[styles.pill, selected && styles.selected]}>
-                  <Icon name={selected ? icon : `${icon}-outline`} size={23} tone={selected ? 'onAccent' : 'faint'} />
+                <View style={styles.icon}>
+                  <Icon name={selected ? icon : `${icon}-outline`} tone={tone} />
                   <CountBadge corner count={count} />
                 </View>
+                <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.2} style={styles.name}>
+                  {name}
+                </AppText>
               </Touchable>
             );
           })}
@@ -68,15 +73,24 @@ const useStyles = themedStyles(({ colors, dark, shadows }) => ({
     width: '100%',
     maxWidth: 480,
     height: size.tabBar,
-    padding: space.sm,
+    padding: 6,
     borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     // At night no shadow lifts it off the cards that pass under it.
     backgroundColor: dark ? colors.well : colors.card,
     ...shadows.floating,
   },
   cells: { flex: 1, flexDirection: 'row' },
-  lozenge: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.pill, backgroundColor: colors.accentTint },
+  lozenge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+    ...shadows.glow,
+  },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  pill: { width: 46, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  selected: { backgroundColor: colors.accent, ...shadows.glow },
+  icon: { width: 50, alignItems: 'center' },
+  name: { fontSize: 11, fontWeight: '700', letterSpacing: 0 },
 }));
