@@ -1,4 +1,5 @@
 import { useErrorText } from '../hooks/useErrorText';
+import { useFaultListing } from '../hooks/useFaultyFields';
 import { AppText } from './AppText';
 import { Row, Stack } from './Stack';
 
@@ -6,7 +7,7 @@ import { Row, Stack } from './Stack';
 export function Field({ label, note, hint, error, children }) {
   const { translateSentence } = useErrorText();
   return (
-    <Stack gap="xs">
+    <Stack ref={useFaultListing(Boolean(error))} gap="xs">
       {label && (
         <Row>
           <Stack grow>

@@ -12,7 +12,7 @@ import { FormDateField } from '../../components/FormDateField';
 import { ListRow } from '../../components/ListRow';
 import { FacePhotoField } from '../../components/media/FacePhotoField';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { FormBody } from '../../components/FormBody';
 import { HideToggles } from '../../components/settings/HideToggles';
 import { FormSwitchRow } from '../../components/SwitchRow';
 import { FormTextField } from '../../components/TextField';
@@ -28,7 +28,7 @@ export function SetupScreen({ navigation }) {
 
   return (
     <Screen sky back={false} title={t('setup.title')}>
-      <ScrollBody>
+      <FormBody form={form}>
         {rejection && <Banner kind="warning" icon="camera-outline" title={t('setup.rejected')} body={rejection} />}
         <Card title={t('setup.photo')}>
           <FacePhotoField value={photoUrl} onChange={choosePhoto} error={errors.photoId?.message} />
@@ -84,7 +84,7 @@ export function SetupScreen({ navigation }) {
           <Button label={t('setup.submit')} busy={form.saving} onPress={form.submit} />
         </Card>
         <AccountLinksCard />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 }

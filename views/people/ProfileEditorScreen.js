@@ -8,7 +8,7 @@ import { FormChoiceChips } from '../../components/Chips';
 import { FacePhotoField } from '../../components/media/FacePhotoField';
 import { PinnedBar } from '../../components/PinnedBar';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { FormBody } from '../../components/FormBody';
 import { FormTextField } from '../../components/TextField';
 import { useProfileEditor } from '../../hooks/people/useProfileEditor';
 import { BIO_MAX, EXPERIENCES } from '../../rules/profile';
@@ -23,7 +23,7 @@ export function ProfileEditorScreen() {
 
   return (
     <Screen title={t('own.edit')}>
-      <ScrollBody>
+      <FormBody form={form}>
         <Card>
           <FacePhotoField
             value={photoUrl}
@@ -41,7 +41,7 @@ export function ProfileEditorScreen() {
             {t('editor.fixed', { type: t(`accountTypes.${profile.accountType}`) })}
           </AppText>
         </Card>
-      </ScrollBody>
+      </FormBody>
       <PinnedBar>
         <Button label={t('save')} busy={form.saving} onPress={form.submit} />
       </PinnedBar>

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PlaceBasicsFields } from '../../components/places/PlaceBasicsFields';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { FormBody } from '../../components/FormBody';
 import { FormTextField } from '../../components/TextField';
 import { useSuggestionForm } from '../../hooks/places/usePlaceForms';
 import { PLACE_DESCRIPTION_MAX } from '../../rules/places';
@@ -14,7 +14,7 @@ export function SuggestPlaceScreen({ route }) {
   const form = useSuggestionForm(route.params?.countryCode);
   return (
     <Screen title={t('suggest.title')}>
-      <ScrollBody>
+      <FormBody form={form}>
         <Card gap="lg">
           <PlaceBasicsFields form={form} noCountry={t('fields.chooseCountry')} />
           <FormTextField
@@ -27,7 +27,7 @@ export function SuggestPlaceScreen({ route }) {
           />
           <Button label={t('suggest.send')} busy={form.saving} onPress={form.submit} />
         </Card>
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 }
