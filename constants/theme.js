@@ -1,6 +1,6 @@
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, gutter: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 10, md: 16, lg: 22, xl: 28, slab: 30, pill: 999 };
-export const size = { touch: 44, tabBar: 68, column: 640 };
+export const size = { touch: 44, floating: 56, tabBar: 68, column: 640 };
 
 export const type = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },
@@ -28,7 +28,6 @@ const fixed = {
   onPhotoMuted: 'rgba(255,255,255,0.85)',
   onPhotoFaint: 'rgba(255,255,255,0.35)',
   photoButton: 'rgba(0,0,0,0.58)',
-  toast: '#1C2027',
   switchThumb: '#FFFFFF',
 };
 
@@ -45,6 +44,7 @@ export const lightTheme = {
     page: '#EEF1F4',
     card: '#FFFFFF',
     well: '#F1F4F6',
+    toast: '#1C2027',
     frost: 'rgba(255,255,255,0.86)',
     text: '#0E1116',
     muted: '#3D4552',
@@ -85,6 +85,7 @@ export const darkTheme = {
     page: '#07090D',
     card: '#14181F',
     well: '#20252E',
+    toast: '#333A46',
     frost: 'rgba(20,24,31,0.86)',
     text: '#FFFFFF',
     muted: '#C3C8D0',

@@ -24,7 +24,13 @@ export function PlacePager({ places, position }) {
           keyExtractor={idOf}
           getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
           renderItem={({ item, index }) => (
-            <PlaceSlide place={item} position={position} height={height} playing={focused && index === current} />
+            <PlaceSlide
+              place={item}
+              position={position}
+              height={height}
+              leadsOn={index === 0 && places.length > 1}
+              playing={focused && index === current}
+            />
           )}
           onScroll={({ nativeEvent }) => setCurrent(Math.round(nativeEvent.contentOffset.y / height))}
           scrollEventThrottle={50}

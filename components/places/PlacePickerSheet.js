@@ -14,7 +14,7 @@ import { SearchList } from './SearchList';
 const byName = (places) => [...places].sort((one, other) => (one.name < other.name ? -1 : 1));
 
 /** Picking calls `onPick` and then `onClose`. It works offline, from the index on the device. */
-export function PlacePickerSheet({ onPick, onClose }) {
+export function PlacePickerSheet({ title, onPick, onClose }) {
   const { t } = useTranslation('places');
   const { places, query } = usePlaceIndex();
   const { position } = usePosition();
@@ -35,7 +35,7 @@ export function PlacePickerSheet({ onPick, onClose }) {
   );
 
   return (
-    <Sheet tall title={t('picker.title')} onClose={onClose}>
+    <Sheet tall title={title ?? t('picker.title')} onClose={onClose}>
       {places ? (
         <SearchList
           label={t('picker.search')}

@@ -10,14 +10,16 @@ import { useTheme } from '../../hooks/useTheme';
 import { PLACE_ICONS } from '../../utils/places';
 import { describeWhereabouts } from '../../utils/whereabouts';
 import { AppText } from '../AppText';
+import { FLOATING_SPACE } from '../FloatingButton';
+import { Icon } from '../Icon';
 import { Photo } from '../media/Photo';
 import { Video } from '../media/Video';
 import { Row, Stack } from '../Stack';
 import { Tag } from '../Tag';
 import { PlaceArt } from './PlaceArt';
 
-/** One page of the Places tab. */
-export const PlaceSlide = memo(function PlaceSlide({ place, position, height, playing }) {
+/** One page of the Places tab. With `leadsOn` it tells how to reach the next. */
+export const PlaceSlide = memo(function PlaceSlide({ place, position, height, playing, leadsOn }) {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
   const { colors, gradients } = useTheme();
@@ -37,7 +39,7 @@ export const PlaceSlide = memo(function PlaceSlide({ place, position, height, pl
       {coverKind === 'video' && playing && <Video playing muted loop url={coverUrl} style={StyleSheet.absoluteFill} />}
       <LinearGradient colors={gradients.scrim} locations={[0, 0.35, 1]} style={[styles.scrim, { paddingBottom }]}>
         <Stack gap="sm" style={styles.words}>
-          <Row>
+          <Row wrap>
             <Tag kind="solid" icon={PLACE_ICONS[type]} label={t(`types.${type}`)} />
             {ratingAvg !== null && <Tag kind="onPhoto" icon="star" label={ratingAvg.toFixed(1)} />}
           </Row>
@@ -52,6 +54,14 @@ export const PlaceSlide = memo(function PlaceSlide({ place, position, height, pl
               {t('card.drawing')}
             </AppText>
           )}
+          {leadsOn && (
+            <Row gap="xs">
+              <Icon name="chevron-up" size={16} tone="onPhoto" />
+              <AppText variant="caption" tone="onPhoto">
+                {t('card.swipe')}
+              </AppText>
+            </Row>
+          )}
         </Stack>
       </LinearGradient>
     </Pressable>
@@ -61,5 +71,11 @@ export const PlaceSlide = memo(function PlaceSlide({ place, position, height, pl
 const styles = StyleSheet.create({
   slide: { justifyContent: 'flex-end' },
   scrim: { paddingTop: 72 },
-  words: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: 20 },
+  words: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingLeft: 20,
+    paddingRight: space.gutter + FLOATING_SPACE,
+  },
 });

@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../components/Banner';
 import { EmptyCard } from '../../components/EmptyCard';
+import { FloatingButton } from '../../components/FloatingButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { MemberShortcuts } from '../../components/people/MemberShortcuts';
 import { PlacePager } from '../../components/places/PlacePager';
+import { PlacePickerSheet } from '../../components/places/PlacePickerSheet';
 import { ScopeChip } from '../../components/places/ScopeChip';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Row, Stack } from '../../components/Stack';
@@ -17,6 +20,7 @@ export function PlacesScreen({ navigation }) {
   const { t } = useTranslation('places');
   const { top } = useSafeAreaInsets();
   const { all, places, query, scope, choose, position, enable, needsLocation } = usePlaceFeed();
+  const [searching, setSearching] = useState(false);
   const suggest = () => navigation.navigate('SuggestPlace', { countryCode: scope.length === 2 ? scope : undefined });
 
   return (
@@ -31,7 +35,7 @@ export function PlacesScreen({ navigation }) {
         </Row>
         <OfflineBanner />
         <Stack style={[styles.inset, styles.notices]}>
-          {needsLocation && (
+          {needsLocation && places && (
             <Banner
               icon="navigate-outline"
               title={t('location.bannerTitle')}
@@ -50,6 +54,14 @@ export function PlacesScreen({ navigation }) {
           )}
         </Stack>
       </View>
+      {all && <FloatingButton icon="search" label={t('picker.search')} onPress={() => setSearching(true)} />}
+      {searching && (
+        <PlacePickerSheet
+          title={t('picker.find')}
+          onPick={({ id }) => navigation.navigate('Place', { placeId: id })}
+          onClose={() => setSearching(false)}
+        />
+      )}
     </Stack>
   );
 }
