@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
-import { Row } from '../Stack';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../Stack';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 
@@ -11,7 +12,7 @@ export function PlanPicker({ plans, value, onChange }) {
   const { t } = useTranslation('membership');
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t('choosePlan')} gap="none" style={styles.track}>
+    <Stack role="radiogroup" aria-label={t('choosePlan')} gap="sm">
       {plans.map(({ id, price, saving }) => {
         const chosen = id === value;
         return (
@@ -24,23 +25,32 @@ export function PlanPicker({ plans, value, onChange }) {
             onPress={() => onChange(id)}
             style={[styles.plan, chosen && styles.chosen]}
           >
-            <AppText variant="tag" tone={chosen ? 'onAccent' : 'muted'}>
-              {t(`plans.${id}`)}
-            </AppText>
-            <AppText variant="name" tone={chosen ? 'onAccent' : 'text'}>
-              {price}
-            </AppText>
-            {saving > 0 && <Tag kind="gold" label={t('saving', { percent: saving })} style={styles.ribbon} />}
+            <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'accentText' : 'faint'} />
+            <Row grow wrap>
+              <AppText variant="label">{t(`plans.${id}`)}</AppText>
+              {saving > 0 && <Tag kind="gold" label={t('saving', { percent: saving })} style={styles.saving} />}
+            </Row>
+            <AppText variant="name">{price}</AppText>
           </Touchable>
         );
       })}
-    </Row>
+    </Stack>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  track: { marginTop: space.sm, padding: space.xs, borderRadius: 18, backgroundColor: colors.well },
-  plan: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.lg, borderRadius: radius.md },
-  chosen: { backgroundColor: colors.accent },
-  ribbon: { position: 'absolute', top: -14, alignSelf: 'center' },
+  plan: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.clear,
+    backgroundColor: colors.well,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  saving: { alignSelf: 'center' },
 }));
