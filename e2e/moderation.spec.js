@@ -149,12 +149,7 @@ test('a flagged member is suspended, appeals, and is let back in by another mode
 
   await expect(card(own, 'Too many requests to strangers.')).toContainText('Suspended until');
   await inspect(own, 'suspended');
-  for (const way of [
-    'Change your settings',
-    'Leave or cancel your plans',
-    'Export or delete your data',
-    'Read the guidelines',
-  ]) {
+  for (const way of ['Settings', 'My plans', 'My data and account deletion', 'Read the guidelines']) {
     await button(own, way).click();
     await button(own, 'Back').filter({ visible: true }).click();
   }

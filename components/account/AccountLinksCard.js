@@ -1,34 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../../hooks/account/useSignOut';
-import { Card } from '../Card';
+import { useAccount } from '../../hooks/useAccount';
 import { ListRow } from '../ListRow';
+import { LinksCard } from '../settings/LinksCard';
 
-const LINKS = [
-  { screen: 'Settings', icon: 'settings-outline' },
-  { screen: 'MyPlans', icon: 'sunny-outline' },
-  { screen: 'MyData', icon: 'download-outline' },
-  { screen: 'Policy', icon: 'lock-closed-outline', params: { page: 'privacy' } },
-];
-
-/** What stays within reach while the gate is closed. */
-export function AccountLinksCard() {
+/** What stays within reach while the gate is closed, after any `links` of the screen's own. */
+export function AccountLinksCard({ title, links = [] }) {
   const { t } = useTranslation('account');
-  const navigation = useNavigation();
   const signOut = useSignOut();
-  const { routeNames } = navigation.getState();
+  const hasProfile = Boolean(useAccount()?.profile);
+  const usual = [
+    hasProfile && { screen: 'Settings', icon: 'settings-outline' },
+    hasProfile && { screen: 'MyPlans', icon: 'sunny-outline' },
+    { screen: 'MyData', icon: 'download-outline' },
+    { screen: 'Policy', icon: 'lock-closed-outline', params: { page: 'privacy' } },
+  ].map((link) => link && { ...link, label: t(`links.${link.screen}`) });
   return (
-    <Card gap="xs">
-      {LINKS.filter(({ screen }) => routeNames.includes(screen)).map(({ screen, icon, params }) => (
-        <ListRow
-          key={screen}
-          icon={icon}
-          label={t(`links.${screen}`)}
-          onPress={() => navigation.navigate(screen, params)}
-        />
-      ))}
+    <LinksCard title={title} links={[...links, ...usual]}>
       <ListRow destructive icon="log-out-outline" label={t('signOut.action')} end={null} onPress={signOut} />
-    </Card>
+    </LinksCard>
   );
 }
