@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { radius, space } from '../constants/theme';
+import { OnCard } from '../hooks/useOnCard';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -16,7 +17,7 @@ export function Card({ title, gap = 'md', style, children, ...props }) {
           {title}
         </AppText>
       )}
-      {children}
+      <OnCard value>{children}</OnCard>
     </Frame>
   );
 }

@@ -1,16 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { space } from '../constants/theme';
+import { radius, space } from '../constants/theme';
+import { useOnCard } from '../hooks/useOnCard';
+import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { Stack } from './Stack';
 
 /** Says why there is nothing here and what to do next. `action` is `{label, onPress}`. */
 export function EmptyCard({ icon, title, body, action }) {
+  const styles = useStyles();
+  const Frame = useOnCard() ? Stack : Card;
   return (
-    <Card gap="sm" style={styles.card}>
-      <Icon name={icon} size={36} tone="faint" />
+    <Frame gap="sm" style={styles.card}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={30} tone="accentText" />
+      </View>
       {title && (
         <AppText heading variant="name" centred>
           {title}
@@ -22,11 +29,12 @@ export function EmptyCard({ icon, title, body, action }) {
         </AppText>
       )}
       {action && <Button small style={styles.action} {...action} />}
-    </Card>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
+  disc: { padding: space.lg, borderRadius: radius.pill, backgroundColor: colors.accentTint },
   card: { alignItems: 'center', paddingVertical: 28, paddingHorizontal: 20 },
   action: { marginTop: space.sm, paddingHorizontal: 20 },
-});
+}));

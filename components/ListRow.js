@@ -11,7 +11,7 @@ export function ListRow({ icon, label, hint, destructive, end, ...props }) {
   const Frame = props.onPress ? Touchable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} tone="faint" />;
   return (
-    <Frame style={styles.row} {...(props.onPress && { label })} {...props}>
+    <Frame style={styles.row} {...(props.onPress && { label, accessibilityHint: hint || undefined })} {...props}>
       {icon && <Icon name={icon} tone={destructive ? 'danger' : 'accentText'} />}
       <Stack grow gap="none">
         <AppText variant="label" tone={destructive ? 'danger' : 'text'}>

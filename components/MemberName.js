@@ -6,11 +6,11 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 
 /** A member's name with the Verified tick. */
-export function MemberName({ member, variant = 'name', tone }) {
+export function MemberName({ member, variant = 'name', tone, lines = 1 }) {
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.shrink}>
-      <AppText variant={variant} tone={tone} numberOfLines={1} style={styles.shrink}>
+      <AppText variant={variant} tone={tone} numberOfLines={lines} style={styles.shrink}>
         {member?.displayName ?? t('deletedMember')}
       </AppText>
       {member?.verified && <Icon name="checkmark-circle" size={17} tone="accentText" label={t('verified')} />}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { space } from '../constants/theme';
+import { radius, space } from '../constants/theme';
 import { useErrorText } from '../hooks/useErrorText';
+import { themedStyles } from '../hooks/useTheme';
 import { EmptyCard } from './EmptyCard';
 import { Spinner } from './Spinner';
 
@@ -10,13 +11,20 @@ import { Spinner } from './Spinner';
 export function QueryStatus({ query, retry = query.refetch }) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
+  const styles = useStyles();
   const { error, isFetching } = query;
 
-  if (!error || isFetching) return <Spinner size="large" style={styles.spinner} />;
+  if (!error || isFetching) {
+    return (
+      <View style={styles.disc}>
+        <Spinner />
+      </View>
+    );
+  }
   if (error.status === 404) return <EmptyCard icon="leaf-outline" title={t('gone.title')} body={t('gone.body')} />;
   return (
     <EmptyCard
-      icon="cloud-offline-outline"
+      icon={error.code === 'offline' ? 'cloud-offline-outline' : 'rainy-outline'}
       title={t('loadFailed')}
       body={describeError(error)}
       action={{ label: t('retry'), onPress: () => retry() }}
@@ -24,4 +32,13 @@ export function QueryStatus({ query, retry = query.refetch }) {
   );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: space.xxl } });
+const useStyles = themedStyles(({ colors }) => ({
+  // A bare spinner is lost against the sky.
+  disc: {
+    alignSelf: 'center',
+    margin: space.xl,
+    padding: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -22,7 +22,12 @@ export function Segments({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            <AppText variant="strong" tone={selected ? 'onAccent' : 'muted'} numberOfLines={1}>
+            <AppText
+              variant="strong"
+              tone={selected ? 'onAccent' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </AppText>
             <CountBadge count={option.count} />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '../constants/theme';
 import { useDismissKey } from '../hooks/useDismissKey';
+import { OnCard } from '../hooks/useOnCard';
 import { themedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -69,7 +70,7 @@ export function Sheet({ title, onClose, tall, children }) {
         </Stack>
         <RoundButton kind="plain" icon="close" label={t('close')} onPress={onClose} />
       </Row>
-      {children}
+      <OnCard value>{children}</OnCard>
     </>
   );
 

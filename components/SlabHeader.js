@@ -20,7 +20,7 @@ export function SlabHeader({ title, back = true, onPhoto, actions, children }) {
             {typeof title === 'string' ? (
               <AppText
                 heading
-                numberOfLines={1}
+                numberOfLines={2}
                 centred={back}
                 variant={back ? 'section' : 'tabTitle'}
                 tone={back ? 'text' : 'accentText'}

@@ -14,14 +14,21 @@ const FILL_AND_TEXT = {
   danger: ['dangerTint', 'danger'],
   onPhoto: ['photoButton', 'onPhoto'],
 };
-const SHAPE = { alignSelf: 'flex-start', paddingHorizontal: 9, paddingVertical: 4, borderRadius: radius.sm };
+const SHAPE = {
+  alignSelf: 'flex-start',
+  maxWidth: '100%',
+  paddingHorizontal: 9,
+  paddingVertical: 4,
+  borderRadius: radius.sm,
+};
+const LABEL = { flexShrink: 1 };
 
 export function Tag({ label, icon, kind = 'accent', style }) {
   const [fill, tone] = FILL_AND_TEXT[kind];
   return (
     <Row gap="xs" style={[SHAPE, { backgroundColor: useTheme().colors[fill] }, style]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <AppText variant="tag" tone={tone}>
+      <AppText variant="tag" tone={tone} style={LABEL}>
         {label}
       </AppText>
     </Row>

@@ -68,7 +68,8 @@ export const useInputStyles = themedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { minHeight: 104, textAlignVertical: 'top' },
+  // `fieldSizing` lets a browser's field grow with its text, as a phone's does.
+  tall: { minHeight: 104, textAlignVertical: 'top', fieldSizing: 'content' },
   focused: { borderColor: colors.accentText },
   wrong: { borderColor: colors.danger },
 }));

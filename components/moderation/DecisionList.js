@@ -22,7 +22,7 @@ export function DecisionList({ path, filter, Item, actionsFor, empty }) {
   }
   return (
     <>
-      <PagedList query={query} empty={empty} renderItem={renderItem} onRefresh={refreshConsole} />
+      <PagedList reorders query={query} empty={empty} renderItem={renderItem} onRefresh={refreshConsole} />
       {chosen && <ActionSheet action={chosen} onClose={() => setChosen(null)} />}
     </>
   );

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { QUEUES } from '../../rules/moderation';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
+import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
+/** They wrap rather than scroll, so that no queue with work in it is out of sight. */
 export function QueueTabs({ counts, value, onChange }) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bleed}
-      contentContainerStyle={styles.tabs}
-    >
+    <Row wrap role="tablist" gap="xs">
       {QUEUES.map((queue) => {
         const [name, count, selected] = [t(`queues.${queue}.name`), counts?.[queue], queue === value];
         return (
@@ -38,19 +33,20 @@ export function QueueTabs({ counts, value, onChange }) {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  bleed: { marginHorizontal: -space.gutter },
-  tabs: { gap: space.sm, paddingHorizontal: space.gutter },
   tab: {
+    flexGrow: 1,
+    minWidth: '28%',
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.accentTint,
   },

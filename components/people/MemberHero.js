@@ -28,7 +28,7 @@ export function MemberHero({ member }) {
         <Avatar member={member} size={128} style={styles.initial} />
       )}
       <LinearGradient colors={gradients.scrim} locations={[0, 0.35, 1]} style={styles.caption}>
-        <AppText heading variant="title" tone="onPhoto" numberOfLines={3}>
+        <AppText heading variant="title" tone="onPhoto" numberOfLines={3} style={styles.name}>
           {displayName}
         </AppText>
         <AppText variant="strong" tone="onPhoto">
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   },
   initial: { margin: 'auto' },
   caption: { padding: 20, paddingTop: 56 },
+  name: { textAlign: 'left' },
   badges: { marginTop: space.sm },
 });

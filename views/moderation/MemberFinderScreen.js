@@ -25,6 +25,7 @@ export function MemberFinderScreen() {
       }
     >
       <PagedList
+        reorders
         query={query}
         header={
           !wanted &&

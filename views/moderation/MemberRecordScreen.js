@@ -27,7 +27,7 @@ function Summary({ member, children }) {
       <Row gap="md">
         <Avatar member={member} size={72} />
         <Stack grow gap="none">
-          <MemberName variant="section" member={{ ...member, displayName: useNameOf()(member) }} />
+          <MemberName lines={3} variant="section" member={{ ...member, displayName: useNameOf()(member) }} />
           {joinedAt && (
             <>
               <AppText tone="faint">{`@${username}`}</AppText>

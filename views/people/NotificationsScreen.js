@@ -17,6 +17,7 @@ export function NotificationsScreen({ navigation }) {
   return (
     <Screen sky title={t('common:notifications')}>
       <PagedList
+        reorders
         query={list}
         empty={empty}
         renderItem={({ item }) => <NotificationCard entry={item} isNew={isNew(item)} />}

@@ -43,7 +43,7 @@ export function PeopleScreen() {
       {needsArea ? (
         <NearbyInvitation />
       ) : (
-        <PagedList key={listing} query={list} empty={empty} renderItem={renderPerson} />
+        <PagedList reorders key={listing} query={list} empty={empty} renderItem={renderPerson} />
       )}
     </TabScreen>
   );
