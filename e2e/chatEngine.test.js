@@ -7,26 +7,16 @@ import fc from 'fast-check';
 import { COMMUNITY_ID, MESSAGE_REACTIONS } from '../rules/chat.js';
 import { sql } from '../server/platform/database/index.js';
 import { openChat } from '../server/testing/chat.js';
+import { eventually } from '../server/testing/eventually.js';
 import { startTestServer } from '../server/testing/server.js';
 import { startChatDevice } from './support/chatDevice.js';
 
 const SEED = Number(process.env.SEED ?? 20270710);
 const RUNS = Number(process.env.RUNS ?? 15);
-const PATIENCE_MS = 20_000;
 
 let server;
 before(async () => (server = await startTestServer()));
 after(() => server.stop());
-
-async function eventually(check) {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(25)) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
-}
 
 /** Three members who all talk to each other, the first on two devices. */
 async function gather() {

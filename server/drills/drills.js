@@ -4,25 +4,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { openChat, say } from '../testing/chat.js';
-import { plainPhoto } from '../testing/pictures.js';
+import { eventually } from '../testing/eventually.js';
 import { spawnServer } from '../testing/process.js';
 import { createLedger } from './ledger.js';
 
-async function setUp(server) {
+async function setUp(server, writing) {
   const [ana, ben] = [await server.join('ana'), await server.join('ben')];
   const conversationId = await openChat(ana, ben);
-  return { ana, ben, conversationId, ledger: createLedger(ana, conversationId) };
-}
-
-async function eventually(attempt) {
-  for (let tries = 1; ; tries++) {
-    try {
-      return await attempt();
-    } catch (error) {
-      if (tries === 100) throw error;
-      await sleep(200);
-    }
-  }
+  return { ana, ben, conversationId, ledger: createLedger(ana, conversationId, writing) };
 }
 
 /** `kill -9` at seeded moments during chat, posting and upload. */
@@ -102,18 +91,26 @@ export async function reconnectDrill(env, { clients }) {
   }
 }
 
-/** Writing goes on while the data folder's disk is full, and after room has been made, with no restart. */
-export async function fullDiskDrill(env, { fill, free }) {
-  const server = await spawnServer({ ...env, LOG_LEVEL: 'silent' });
+/**
+ * Writing goes on into a disk that `fill` has left too small until it is refused, and again after `free`, with no
+ * restart. `causes` is what the server logged, and so shows which of its writes failed.
+ */
+export async function fullDiskDrill(env, { fill, free, seconds }) {
+  const server = await spawnServer({ ...env, LOG_LEVEL: 'error' });
   try {
-    const { ana, ledger } = await setUp(server);
+    const { ana, ledger } = await setUp(server, { padding: 1900 });
     fill();
-    const deadline = Date.now() + 5000;
-    await ledger.write(server, () => Date.now() > deadline);
-    const uploadDuring = (await ana.try.upload(await plainPhoto())).status;
+    const deadline = Date.now() + seconds * 1000;
+    const outcomes = await ledger.write(server, () => Date.now() > deadline);
+    const refusals = outcomes.flatMap(
+      ({ reason }) => reason?.message.match(/"code":"(\w+)"/)?.[1] ?? reason?.message ?? [],
+    );
     const readDuring = (await ana.try.get('/feed')).status;
     free();
-    return { uploadDuring, readDuring, ...(await eventually(() => ledger.audit(server))) };
+    const audit = await eventually(() => ledger.audit(server));
+    const logged = server.printed.filter((line) => line.startsWith('{')).map((line) => JSON.parse(line).err.message);
+    const causes = [...new Set(logged.map((message) => message.replace(/ (["'].*["']|in \/.*)/, '')))];
+    return { refusals, readDuring, causes, ...audit };
   } finally {
     await server.stop();
   }

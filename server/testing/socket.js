@@ -19,11 +19,12 @@ export async function connectSocket(serverUrl, token) {
 
   /** The data of the earliest matching frame that has not been taken yet, waiting for it if need be. */
   async function next(event, matches = () => true) {
+    const isNamed = (frame) => (event instanceof RegExp ? event.test(frame.event) : frame.event === event);
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
     const signal = AbortSignal.any([patience.signal, open.signal]);
     for (;;) {
-      const frame = frames.find((frame) => frame.event === event && !taken.has(frame) && matches(frame.data));
+      const frame = frames.find((frame) => isNamed(frame) && !taken.has(frame) && matches(frame.data));
       if (frame) {
         clearTimeout(timer);
         taken.add(frame);

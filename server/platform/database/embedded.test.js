@@ -39,6 +39,30 @@ test('a failed transaction leaves nothing', async () => {
   assert.deepEqual(await db.rows(sql`select id from notes where id = 200`), []);
 });
 
+test('when the log cannot be written the store refuses, and with room again it recovers whole', async (t) => {
+  const logged = t.mock.method(console, 'error', () => {});
+  await db.rows(sql`insert into notes values (300)`);
+  const full = [
+    t.mock.method(fs, 'statfsSync', () => ({ bavail: 0, bsize: 4096 })),
+    t.mock.method(fs, 'writeSync', () => {
+      throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+    }),
+  ];
+  const failure = (work) => work.then(assert.fail, (error) => error);
+  const during = [
+    await failure(db.transaction((tx) => tx.rows(sql`insert into notes values (301)`))),
+    await failure(db.rows(sql`select 1`)),
+  ];
+  for (const { mock } of full) mock.restore();
+
+  assert.match(logged.mock.calls[0].arguments[0].err.message, /could not write to log file/);
+  // Inside a transaction, the rollback fails last.
+  assert.match(during[0].message, /connection error/);
+  assert.match(during[1].message, /the disk is full/);
+  await db.rows(sql`insert into notes values (302)`);
+  assert.deepEqual(await db.column(sql`select id from notes where id between 300 and 302 order by id`), [300, 302]);
+});
+
 test('the folder cannot be opened twice', async () => {
   await assert.rejects(openDatabase(config, console), /another process is using/);
 });
