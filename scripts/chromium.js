@@ -1,10 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findProgram } from './run.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** A Chromium on PATH. Without one, Playwright uses its own. */
-export const chromiumOnPath = () =>
-  process.env.PATH.split(path.delimiter)
-    .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
-    .find(existsSync);
+export const chromiumOnPath = () => NAMES.map(findProgram).find(Boolean);

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
+
+import { freePorts } from './ports.js';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
@@ -14,14 +14,6 @@ export function findPostgres() {
     ...versions.map((version) => path.join(DEBIAN_HOME, version, 'bin')),
     ...process.env.PATH.split(path.delimiter),
   ].find((folder) => fs.existsSync(path.join(folder, 'initdb')));
-}
-
-export async function freePort() {
-  const probe = net.createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** A PostgreSQL of its own on loopback, in a temporary folder, with stock durability. */
@@ -35,7 +27,7 @@ export async function startPostgres() {
 
   const call = (program, ...args) =>
     execFileSync(path.join(programs, program), ['-D', 'data', ...args], { cwd: folder, ...user });
-  const port = await freePort();
+  const [port] = await freePorts(1);
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories='' -c max_connections=300`;
   const start = () => call('pg_ctl', '-w', '-l', 'log', '-o', options, 'start');
   const halt = () => call('pg_ctl', '-w', '-m', 'fast', 'stop');

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.join(import.meta.dirname, '..');
@@ -11,6 +12,11 @@ const environment = (extra) => ({
   EXPO_NO_TELEMETRY: '1',
   ...extra,
 });
+
+export const findProgram = (name) =>
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, name))
+    .find(existsSync);
 
 /** Starts a program in the project's root, with the project's own tools on its PATH. */
 export const launch = (command, args, { env, ...options } = {}) =>

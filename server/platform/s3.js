@@ -5,10 +5,8 @@ import { OperatorError } from './errors.js';
 // The library would otherwise size an upload's parts, and its buffer, for a file of terabytes.
 const PART_BYTES = 16 * 1024 * 1024;
 
-/** The file store's methods over a bucket of a self-hosted S3-protocol server. */
-export async function openS3Store(s3Url) {
+export function connectToBucket(s3Url) {
   const { protocol, hostname, port, username, password, pathname, searchParams } = new URL(s3Url);
-  const bucket = pathname.slice(1);
   const client = new Client({
     endPoint: hostname,
     port: Number(port),
@@ -18,7 +16,12 @@ export async function openS3Store(s3Url) {
     region: searchParams.get('region') ?? 'us-east-1',
     partSize: PART_BYTES,
   });
+  return { client, bucket: pathname.slice(1) };
+}
 
+/** The file store's methods over a bucket of a self-hosted S3-protocol server. */
+export async function openS3Store(s3Url) {
+  const { client, bucket } = connectToBucket(s3Url);
   try {
     if (!(await client.bucketExists(bucket))) await client.makeBucket(bucket);
   } catch (error) {
@@ -26,15 +29,24 @@ export async function openS3Store(s3Url) {
   }
 
   return {
-    write: (key, content) =>
-      client.putObject(bucket, key, ArrayBuffer.isView(content) ? Buffer.from(content) : content),
+    write(key, content) {
+      if (ArrayBuffer.isView(content)) return client.putObject(bucket, key, Buffer.from(content));
+      // The library does not listen for a stream's failure, which would end the process.
+      return new Promise((resolve, reject) => {
+        client.putObject(bucket, key, content.on('error', reject)).then(resolve, reject);
+      });
+    },
     read: (key, range) =>
       client
         .getPartialObject(bucket, key, range?.start ?? 0, range ? range.end - range.start + 1 : 0)
         .catch((error) => {
           throw error.code === 'NoSuchKey' ? Object.assign(error, { code: 'ENOENT' }) : error;
         }),
-    remove: (key) => client.removeObject(bucket, key),
+    async remove(key) {
+      await client.removeObject(bucket, key);
+      // The parts of a write that was cut short stay in the bucket, unlisted, until they are asked to go.
+      if (await client.findUploadId(bucket, key)) await client.removeIncompleteUpload(bucket, key);
+    },
     keys: async () => (await client.listObjectsV2(bucket).toArray()).map(({ name }) => name),
   };
 }

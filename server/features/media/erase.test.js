@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { after, test } from 'node:test';
 
+import { connectToBucket } from '../../platform/s3.js';
 import { chattingPair, say } from '../../testing/chat.js';
 import { plainClip } from '../../testing/clips.js';
 import { plainPhoto } from '../../testing/pictures.js';
@@ -13,7 +15,15 @@ const server = await startTestServer();
 after(() => server.stop());
 const photo = await plainPhoto();
 
-const storedNames = () => fs.readdir(path.join(server.settings.DATA_DIR, 'media'));
+/** Everything that the store holds, half-written files included. */
+async function storedNames() {
+  const { S3_URL, DATA_DIR } = server.settings;
+  if (!S3_URL) return fs.readdir(path.join(DATA_DIR, 'media'));
+  const { client, bucket } = connectToBucket(S3_URL);
+  const unfinished = await client.listIncompleteUploads(bucket, '', true).toArray();
+  return [...(await server.context.files.keys()), ...unfinished.map(({ key }) => key)];
+}
+
 const countFiles = async (...ids) => {
   const names = await storedNames();
   return ids.map((id) => names.filter((name) => name.startsWith(id)).length);
@@ -58,16 +68,14 @@ test('files written by an upload that then failed are erased, half-written ones 
   async function write(key, content) {
     written.push(key);
     if (written.length === 1) return files.write(key, content);
-    await files.write(
-      key,
-      (function* () {
-        yield content;
-        throw new Error('The power went');
-      })(),
-    );
+    function* cutShort() {
+      yield content;
+      throw new Error('The power went');
+    }
+    await files.write(key, Readable.from(cutShort()));
   }
   await assert.rejects(storeMedia({ ...server.context, files: { write } }, { ownerId: null, bytes: photo }), /power/);
-  assert.notDeepEqual(await countFiles(written[0]), [0]);
+  assert.deepEqual(await countFiles(written[0]), [2]);
   await wait({ hours: 2 });
   assert.deepEqual(await countFiles(written[0]), [0]);
 });
