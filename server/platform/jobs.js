@@ -1,6 +1,6 @@
 import PgBoss from 'pg-boss';
 
-const QUEUE = 'sweeps';
+export const SWEEPS_QUEUE = 'sweeps';
 
 /** Runs every sweep, so that one that fails does not hold up the rest. Each picks its due rows by the clock. */
 export async function runSweeps(context, sweeps) {
@@ -15,8 +15,8 @@ export async function startJobs(context, sweeps) {
   const boss = new PgBoss({ db: { executeSql: context.db.query }, deleteAfterDays: 1 });
   boss.on('error', report);
   await boss.start();
-  await boss.createQueue(QUEUE, { policy: 'stately', retryLimit: 0 });
-  await boss.schedule(QUEUE, '* * * * *');
-  await boss.work(QUEUE, () => runSweeps(context, sweeps).catch(report));
+  await boss.createQueue(SWEEPS_QUEUE, { policy: 'stately', retryLimit: 0 });
+  await boss.schedule(SWEEPS_QUEUE, '* * * * *');
+  await boss.work(SWEEPS_QUEUE, () => runSweeps(context, sweeps).catch(report));
   return { stop: () => boss.stop({ wait: true, timeout: 10_000 }) };
 }
