@@ -8,6 +8,9 @@ export async function openPostgres({ databaseUrl }, log) {
     connectionString: databaseUrl,
     types,
     connectionTimeoutMillis: 5000,
+    // Closing an idle connection would throw away its prepared statements.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
     // Compiling a query takes longer than any of ours runs.
     options: '-c timezone=UTC -c jit=off',
   });
