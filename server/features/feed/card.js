@@ -42,10 +42,11 @@ export const postSchema = contentSchema.extend({
 export const cardOfMember = (column, now) =>
   sql`(select ${memberCard('person', now)} from members person where person.id = ${raw(column)})`;
 
-const reactionTally = sql`(
-  select json_agg(tally order by tally.count desc, tally.kind) from (
-    select kind, count(*) as count, bool_or(member_id = viewer.id) as mine from post_reactions reaction
-    where reaction.post_id = post.id and ${showsMember('reaction.member_id')} group by kind) tally)`;
+// One count for each kind, which needs no sort as `group by` would.
+const reactionTally = sql`
+  select array[${raw(REACTIONS.map((kind) => `count(*) filter (where kind = '${kind}')::int`).join())}] as reaction_counts,
+    min(kind) filter (where member_id = viewer.id) as my_reaction
+  from post_reactions reaction where reaction.post_id = post.id and ${showsMember('reaction.member_id')}`;
 
 /**
  * Selects what `toPost` needs from `source`, rows of `posts` that the viewer can open.
@@ -56,7 +57,7 @@ export const selectPosts = (viewer, now, source, moreColumns = empty) => sql`
     post.created_at, post.edited_at, post.expires_at, post.repost_of_id,
     case when post.author_id = viewer.id then post.client_id end as client_id,
     ${cardOfMember('post.author_id', now)} as author,
-    ${reactionTally} as reactions,
+    tally.*,
     (select count(*) from post_comments comment where comment.post_id = post.id and ${canReadComment()})
       as comment_count,
     case when original.id is not null then json_build_object(
@@ -74,7 +75,7 @@ export const selectPosts = (viewer, now, source, moreColumns = empty) => sql`
   cross join lateral (
     select coalesce(original.id, post.id) as id, coalesce(original.place_id, post.place_id) as place_id,
       coalesce(original.plan_id, post.plan_id) as plan_id) holder
-  ${joinViewer(viewer.id)}`;
+  ${joinViewer(viewer.id)} cross join lateral (${reactionTally}) tally`;
 
 const NO_ATTACHMENTS = { media: [], mediaIds: [], place: null, placeId: null, plan: null, planId: null };
 
@@ -83,9 +84,10 @@ export function toPost(row) {
   const { original, media, place, plan, planId } = row;
   const attachments = { media, mediaIds: media.map(({ id }) => id), place, placeId: place?.id ?? null, plan, planId };
   row.isStory = row.expiresAt !== null;
-  row.reactions ??= [];
+  row.reactions = REACTIONS.map((kind, index) => ({ kind, count: row.reactionCounts[index] }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
   row.reactionCount = row.reactions.reduce((total, { count }) => total + count, 0);
-  row.myReaction = row.reactions.find(({ mine }) => mine)?.kind ?? null;
   row.repostOf = original && {
     ...original,
     ...attachments,

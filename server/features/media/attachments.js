@@ -23,9 +23,9 @@ export const mediaCard = (media) =>
     'description', ${media}.description, 'moderation', ${media}.moderation)`);
 
 /** Everything attached to a subject, in order, as a JSON column. `subjectId` is a column, such as `post.id`. */
-export const mediaOf = (subjectId) => sql`(
-  select coalesce(json_agg(${mediaCard('attached')} order by attached.position), '[]')
-  from media attached where attached.subject_id = ${raw(subjectId)} and attached.moderation <> 'removed')`;
+export const mediaOf = (subjectId) => sql`to_json(array(
+  select ${mediaCard('attached')} from media attached
+  where attached.subject_id = ${raw(subjectId)} and attached.moderation <> 'removed' order by attached.position))`;
 
 /** Gives uploads to a subject, once, and only for their owner. Call it in the transaction that stores the subject. */
 export async function attachMedia(
