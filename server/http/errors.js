@@ -1,7 +1,7 @@
 import { invalid, notFound, Refusal, unavailable } from '../platform/errors.js';
 
-// The connection classes of PostgreSQL's error codes, a full disk, and the network's own codes.
-const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOSPC|EDQUOT)/;
+// The connection classes of PostgreSQL's error codes, a full or failing disk, and the network's own codes.
+const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EIO|ENOSPC|EDQUOT)/;
 // node-postgres gives a lost or overdue connection no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
 const CODES = { 413: 'too_large', 415: 'unsupported_type' };

@@ -5,6 +5,11 @@ import { OperatorError } from './errors.js';
 // The library would otherwise size an upload's parts, and its buffer, for a file of terabytes.
 const PART_BYTES = 16 * 1024 * 1024;
 
+/** Failures carry the codes that a folder's would. */
+function failLikeAFolder(error) {
+  throw Object.assign(error, { code: error.code === 'NoSuchKey' ? 'ENOENT' : 'EIO' });
+}
+
 export function connectToBucket(s3Url) {
   const { protocol, hostname, port, username, password, pathname, searchParams } = new URL(s3Url);
   const client = new Client({
@@ -15,6 +20,8 @@ export function connectToBucket(s3Url) {
     secretKey: decodeURIComponent(password),
     region: searchParams.get('region') ?? 'us-east-1',
     partSize: PART_BYTES,
+    // Its retries print plain lines into the log, and the apps retry by themselves.
+    retryOptions: { disableRetry: true },
   });
   return { client, bucket: pathname.slice(1) };
 }
@@ -29,19 +36,16 @@ export async function openS3Store(s3Url) {
   }
 
   return {
-    write(key, content) {
-      if (ArrayBuffer.isView(content)) return client.putObject(bucket, key, Buffer.from(content));
-      // The library does not listen for a stream's failure, which would end the process.
-      return new Promise((resolve, reject) => {
-        client.putObject(bucket, key, content.on('error', reject)).then(resolve, reject);
-      });
-    },
+    write: (key, content) =>
+      new Promise((resolve, reject) => {
+        // The library does not listen for a stream's failure, which would end the process.
+        const body = ArrayBuffer.isView(content) ? Buffer.from(content) : content.on('error', reject);
+        client.putObject(bucket, key, body).catch(failLikeAFolder).then(resolve, reject);
+      }),
     read: (key, range) =>
       client
         .getPartialObject(bucket, key, range?.start ?? 0, range ? range.end - range.start + 1 : 0)
-        .catch((error) => {
-          throw error.code === 'NoSuchKey' ? Object.assign(error, { code: 'ENOENT' }) : error;
-        }),
+        .catch(failLikeAFolder),
     async remove(key) {
       await client.removeObject(bucket, key);
       // The parts of a write that was cut short stay in the bucket, unlisted, until they are asked to go.
