@@ -144,13 +144,31 @@ test('upholding wrong details keeps the place, and its reporter gets it back', a
   assert.deepEqual([await opens(ana, place), await opens(ben, place)], [true, true]);
 });
 
-test('a place in quarantine shows its offered pictures to the moderator, who can take one out and keep the place', async () => {
-  const place = await addPlace();
-  const [author, mediaId] = await server.join().then(async (member) => [member, await uploadPhoto(member)]);
+async function addPicture(place, author) {
+  const mediaId = await uploadPhoto(author);
   await write(author, '/posts', { text: '', mediaIds: [mediaId], placeId: place.id });
   await author.post(`${place.path}/gallery`, { mediaId });
   const offer = (await readAll(moderator, '/moderation/gallery')).find(({ media }) => media.id === mediaId);
   await decide(moderator, 'gallery', offer, 'approve');
+  return mediaId;
+}
+
+test('a place’s cover is the newest picture that the viewer may see', async () => {
+  const [place, first, second] = [await addPlace(), await server.join(), await server.join()];
+  const [older, newer] = [await addPicture(place, first), await addPicture(place, second)];
+  async function coverFor(member) {
+    const { columns } = await member.get('/places/index');
+    return columns.coverUrl[columns.id.indexOf(place.id)];
+  }
+  await second.put(`/blocks/${ana.id}`);
+  assert.deepEqual([await coverFor(ana), await coverFor(ben)], [`/media/${older}`, `/media/${newer}`]);
+  await ana.put(`/blocks/${first.id}`);
+  assert.equal(await coverFor(ana), null);
+});
+
+test('a place in quarantine shows its offered pictures to the moderator, who can take one out and keep the place', async () => {
+  const [place, author] = [await addPlace(), await server.join()];
+  const mediaId = await addPicture(place, author);
 
   const filed = await report(ana, 'place', place.id, 'minor');
   assert.equal(await opens(ben, place), false);

@@ -187,6 +187,27 @@ test('the list filters by the place’s weekend, newcomers and friends, and page
   assert.deepEqual([friendsGoing.count, friendsGoing.faces[0].id], [1, friend.id]);
 });
 
+test('the weekend begins first where clocks are 14 hours ahead', async () => {
+  const { id: placeId, timeZone } = await moderator.post('/places', { ...BERLIN_LAKE, lat: 1.87, lng: -157.4 });
+  assert.equal(timeZone, 'Pacific/Kiritimati');
+  const endingAt = (title, endsAt) => hostPlan(host, { placeId, title, startsAt: '2027-03-19T09:00:00Z', endsAt });
+  await endingAt('Until midnight', '2027-03-19T10:00:00Z');
+  await endingAt('Past midnight', '2027-03-19T10:01:00Z');
+  const { items } = await ana.get(`/plans?placeId=${placeId}&weekend=true`);
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    ['Past midnight'],
+  );
+});
+
+test('a card counts every friend who is going, and shows the first three', async () => {
+  const [viewer, ...friends] = await joinAll('Vera', 'One', 'Two', 'Three', 'Four');
+  for (const friend of friends) await befriend(viewer, friend);
+  const plan = await hostPlan(host, {}, [ana, ...friends]);
+  const { count, faces } = (await viewer.get(plan.path)).friendsGoing;
+  assert.deepEqual([count, faces.map((face) => face.displayName)], [4, ['One', 'Two', 'Three']]);
+});
+
 test('each reminder is sent once across restarts and servers, and follows a new time', async (t) => {
   const plan = await hostPlan(host, { capacity: 1 }, [ana, ben]);
   // The embedded store admits one server, so there the one server races with itself.
