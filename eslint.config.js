@@ -35,7 +35,6 @@ const GLOBALS_MISSING_FROM_HERMES = ['crypto', 'FinalizationRegistry', 'Iterator
   notOnHermes({ name }),
 );
 
-const UNICODE_SETS_FLAG = notOnHermes({ selector: 'Literal[regex.flags=/v/]' });
 const ITERATOR_HELPER = notOnHermes({
   selector:
     'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]' +
@@ -71,7 +70,7 @@ export default [
     rules: {
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_FROM_HERMES],
-      'no-restricted-syntax': ['error', ITERATOR_HELPER, UNICODE_SETS_FLAG, COLOUR_LITERAL],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER, COLOUR_LITERAL],
     },
   },
   { files: ['**/*.web.js'], rules: { 'no-restricted-properties': 'off', 'no-restricted-globals': 'off' } },
