@@ -7,6 +7,7 @@ import { plainClip } from '../server/testing/clips.js';
 import { animatedPhoto } from '../server/testing/pictures.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
+import { failRequests } from './support/states.js';
 
 const jpeg = (buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 
@@ -204,9 +205,31 @@ test('a photo that failed to load says so, and comes back with the connection', 
   await hasLoaded(button(page, /photo/i).locator('img'));
   await page.context().setOffline(true);
   await button(page, /photo/i).click();
-  await expect(text(page, 'This photo did not load')).toBeVisible();
+  await expect(text(page, 'This photo did not load.')).toBeVisible();
   await inspect(page, 'viewer-offline');
   await page.context().setOffline(false);
-  await expect(text(page, 'This photo did not load')).toBeHidden();
+  await expect(text(page, 'This photo did not load.')).toBeHidden();
   await hasLoaded(page.getByRole('img', { name: 'Photo', exact: true }));
+});
+
+test('a photo or clip that the server failed to send can be asked for again', async ({ server, openApp }) => {
+  const { ana, ben, id } = await chattingPair(server);
+  for (const file of [await drawLandscape(2), await drawClip(1)]) {
+    await say(ana.socket, id, { mediaId: (await ana.upload(file)).id });
+  }
+  const page = await openApp(ben, `chats/${id}`);
+  async function openAfterFailure(kind) {
+    const mend = await failRequests(page, /^\/media\//);
+    await button(page, new RegExp(kind, 'i')).click();
+    await expect(button(page, 'Retry')).toBeVisible();
+    await inspect(page, `viewer-failed-${kind}`);
+    await mend();
+    await button(page, 'Retry').click();
+  }
+
+  await openAfterFailure('photo');
+  await hasLoaded(page.getByRole('img', { name: 'Photo', exact: true }));
+  await button(page, 'Close').click();
+  await openAfterFailure('clip');
+  await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0.2);
 });

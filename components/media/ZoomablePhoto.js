@@ -6,19 +6,27 @@ import Animated from 'react-native-reanimated';
 
 import { usePanAndZoom } from '../../hooks/media/usePanAndZoom';
 import { scaleTo } from '../../utils/media';
-import { Tag } from '../Tag';
+import { LoadFailure } from './LoadFailure';
 import { Photo } from './Photo';
 
 export function ZoomablePhoto({ photo, label, frame, zoomed, onZoomed }) {
   const { t } = useTranslation('media');
   const [failed, setFailed] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const content = scaleTo(photo.width && photo.height ? photo : frame, frame, Math.min);
   const { gesture, style } = usePanAndZoom({ frame, content, canPan: zoomed, onZoomed });
+
+  function retry() {
+    setFailed(false);
+    setAttempt(attempt + 1);
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.frame}>
         <Animated.View style={[content, style]}>
           <Photo
+            key={attempt}
             url={photo.url}
             label={label}
             placeholder={photo.placeholder}
@@ -28,13 +36,12 @@ export function ZoomablePhoto({ photo, label, frame, zoomed, onZoomed }) {
             style={content}
           />
         </Animated.View>
-        {failed && <Tag kind="onPhoto" icon="cloud-offline-outline" label={t('cannotShow')} style={styles.notice} />}
+        {failed && <LoadFailure icon="cloud-offline-outline" message={t('cannotShow')} onRetry={retry} />}
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { position: 'absolute', alignSelf: 'center' },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });
