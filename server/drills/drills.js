@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { openChat, say } from '../testing/chat.js';
 import { eventually } from '../testing/eventually.js';
 import { spawnServer } from '../testing/process.js';
+import { administer } from '../testing/storage.js';
 import { createLedger } from './ledger.js';
 
 async function setUp(server, writing) {
@@ -63,6 +64,16 @@ export async function outageDrill(env, outage) {
     await Promise.all([first.stop(), second.stop()]);
   }
 }
+
+/** The connections on which the processes hear each other are cut. */
+export const droppedLinkDrill = (env) =>
+  outageDrill(env, async (during) => {
+    await administer(
+      env.DATABASE_URL,
+      "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'",
+    );
+    await during();
+  });
 
 /** All of `clients` sockets are cut by a restart and come back at the same moment. */
 export async function reconnectDrill(env, { clients }) {

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import pg from 'pg';
 
-async function administer(url, statement) {
+export async function administer(url, statement) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement);
