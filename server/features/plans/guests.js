@@ -56,12 +56,17 @@ export async function listCompanions(context, viewer, planId, query) {
 export async function listInvitees(context, viewer, planId, { q, cursor, limit }) {
   requireHost(await findPlan(context, viewer, planId));
   const after = readCursor(cursor, z.string().regex(/^\w+$/)) ?? '';
+  const isNamed = sql`strpos(lower(unaccent(guest.display_name || ' ' || guest.username)), lower(unaccent(${q}))) > 0`;
+  // The friends are sorted first, so that only as many as fill the page are matched and checked.
   const rows = await context.db.rows(sql`
     select ${memberCard('guest', context.clock.now())} as member, coalesce(seat.status, 'none') as status, seat.invitation
-    from friendships friendship join members guest on guest.id = friend_id ${joinViewer(viewer.id)}
+    from (
+      select * from (
+        select members.* from friendships join members on members.id = friend_id
+        where member_id = ${viewer.id} and username > ${after} order by username offset 0) guest
+      where ${isNamed} and exists (select from members viewer where viewer.id = ${viewer.id} and ${isInvitable} offset 0)
+      limit ${limit + 1}) guest
     left join plan_members seat on seat.plan_id = ${planId} and seat.member_id = guest.id
-    where friendship.member_id = ${viewer.id} and guest.username > ${after} and ${isInvitable}
-      and strpos(lower(unaccent(guest.display_name || ' ' || guest.username)), lower(unaccent(${q}))) > 0
-    order by guest.username limit ${limit + 1}`);
+    order by guest.username`);
   return toPage(rows.map(flatten), limit, (friend) => friend.username);
 }
