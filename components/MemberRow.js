@@ -9,7 +9,7 @@ import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
 
 /** A member who opens their profile when pressed. `children` go at the end, and may be buttons. */
-export function MemberRow({ member, detail = `@${member.username}`, avatarSize, onPress, children }) {
+export function MemberRow({ member, detail = `@${member.username}`, avatarSize, nameVariant, onPress, children }) {
   const navigation = useNavigation();
   const openProfile = () => navigation.navigate('Member', { memberId: member.id });
   return (
@@ -17,7 +17,7 @@ export function MemberRow({ member, detail = `@${member.username}`, avatarSize, 
       <Touchable role="link" label={member.displayName} onPress={onPress ?? openProfile} style={styles.member}>
         <Avatar member={member} size={avatarSize} />
         <Stack grow gap="none">
-          <MemberName member={member} />
+          <MemberName member={member} variant={nameVariant} lines={2} />
           {detail && (
             <AppText tone="faint" numberOfLines={2}>
               {detail}

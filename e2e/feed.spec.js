@@ -28,7 +28,7 @@ test('a post with photos is composed over two visits, edited and deleted', async
   await moderator.post('/places', { name: 'Long Dune', type: 'beach', description: 'Sand.', lat: 52.5, lng: 13.4 });
   const ana = await server.join('Ana');
   const page = await openApp(ana, 'feed');
-  await expect(button(page, 'Find friends')).toBeVisible();
+  await expect(button(page, 'Say hello')).toBeVisible();
   await inspect(page, 'feed-empty');
 
   await button(page, 'Add story').click();
@@ -66,7 +66,7 @@ test('a post with photos is composed over two visits, edited and deleted', async
   await button(page, 'More about Ana’s post').click();
   await button(page, 'Delete').click();
   await button(sheet(page, 'Delete this post?'), 'Delete').click();
-  await expect(button(page, 'Find friends')).toBeVisible();
+  await expect(button(page, 'Say hello')).toBeVisible();
 });
 
 test('a member reacts, comments, replies and reposts', async ({ server, openApp }) => {
@@ -200,7 +200,7 @@ test('newer posts wait behind a pill, and Report and Block take posts away', asy
   await button(page, 'More about Ben’s post').click();
   await button(page, 'Block Ben').click();
   await button(page, 'Block').click();
-  await expect(button(page, 'Find friends')).toBeVisible();
+  await expect(button(page, 'Say hello')).toBeVisible();
 });
 
 test('acceptance check 11: a story is not shown after 24 hours', async ({ server, openApp }) => {

@@ -1,19 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
 
 import { useCommentDraft } from '../../hooks/feed/useComments';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Field } from '../Field';
 import { RoundButton } from '../RoundButton';
+import { SendRow } from '../SendRow';
 import { Row, Stack } from '../Stack';
-import { useInputStyles } from '../TextField';
 
 export function CommentInput({ postId, replyingTo, onCancelReply, onSent }) {
   const { t } = useTranslation('feed');
-  const { colors } = useTheme();
-  const inputStyles = useInputStyles();
   const input = useRef(null);
   const { text, type, error, send, sending } = useCommentDraft(postId, replyingTo?.id, onSent);
   useEffect(() => {
@@ -32,27 +28,15 @@ export function CommentInput({ postId, replyingTo, onCancelReply, onSent }) {
           <RoundButton kind="plain" icon="close" label={t('comments.cancelReply')} onPress={onCancelReply} />
         </Row>
       )}
-      <Row>
-        <TextInput
-          ref={input}
-          multiline
-          aria-label={t('comments.input')}
-          placeholder={t('comments.input')}
-          placeholderTextColor={colors.faint}
-          value={text}
-          onChangeText={type}
-          style={[inputStyles.input, styles.input]}
-        />
-        <RoundButton
-          kind="solid"
-          icon="arrow-up"
-          label={t('comments.send')}
-          disabled={sending || !text.trim()}
-          onPress={send}
-        />
-      </Row>
+      <SendRow
+        ref={input}
+        label={t('comments.input')}
+        value={text}
+        onChangeText={type}
+        sendLabel={t('comments.send')}
+        canSend={!sending && text.trim() !== ''}
+        onSend={send}
+      />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0, maxHeight: 120 } });

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { useIsOnShow } from '../../hooks/feed/useIsOnShow';
+import { useIsOnShow } from '../../hooks/useIsOnShow';
 import { PagedList } from '../PagedList';
 import { PostCard } from './PostCard';
 import { usePostSheets } from './PostSheets';

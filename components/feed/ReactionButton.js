@@ -1,26 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radius, size } from '../../constants/theme';
+import { radius } from '../../constants/theme';
 import { usePostActions } from '../../hooks/feed/usePostActions';
 import { themedStyles } from '../../hooks/useTheme';
 import { REACTIONS } from '../../rules/posts';
-import { AppText } from '../AppText';
+import { EmojiButton } from '../EmojiButton';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';
-import { Touchable } from '../Touchable';
 import { REACTION_EMOJI } from './reactionEmoji';
-
-function Emoji({ kind, chosen, ...props }) {
-  const styles = useStyles();
-  return (
-    <Touchable haptic style={[styles.emoji, chosen && styles.chosen]} {...props}>
-      <AppText allowFontScaling={false} style={styles.glyph}>
-        {REACTION_EMOJI[kind]}
-      </AppText>
-    </Touchable>
-  );
-}
 
 /** Opens into the row of reactions, in place of its `children`. A tap on one's own reaction takes it back. */
 export function ReactionButton({ post, children }) {
@@ -39,9 +27,9 @@ export function ReactionButton({ post, children }) {
     return (
       <Row gap="none" style={styles.choices}>
         {REACTIONS.map((kind) => (
-          <Emoji
+          <EmojiButton
             key={kind}
-            kind={kind}
+            emoji={REACTION_EMOJI[kind]}
             chosen={kind === mine}
             label={t(`reactions.kinds.${kind}`)}
             onPress={() => choose(kind)}
@@ -54,9 +42,9 @@ export function ReactionButton({ post, children }) {
   return (
     <Row>
       {mine ? (
-        <Emoji
+        <EmojiButton
           chosen
-          kind={mine}
+          emoji={REACTION_EMOJI[mine]}
           label={t('reactions.takeBack', { kind: t(`reactions.kinds.${mine}`) })}
           onPress={() => react(post, null)}
           onLongPress={() => setChoosing(true)}
@@ -76,13 +64,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.well,
   },
-  emoji: {
-    width: size.touch,
-    height: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-  chosen: { backgroundColor: colors.accent },
-  glyph: { fontSize: 22, lineHeight: 28 },
 }));

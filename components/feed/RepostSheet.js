@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePostActions } from '../../hooks/feed/usePostActions';
-import { useOverlays } from '../../hooks/useOverlays';
+import { confirmDiscard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { POST_MAX, postPatch } from '../../rules/posts';
 import { AppText } from '../AppText';
@@ -40,13 +40,11 @@ function RepostForm({ post, draft, onDraft, onDone }) {
 
 export function RepostSheet({ post, onClose }) {
   const { t } = useTranslation('feed');
-  const { confirm } = useOverlays();
   const [note, setNote] = useState('');
   const [openings, setOpenings] = useState(0);
 
   async function leave() {
-    const question = { title: t('unsaved.title'), confirmLabel: t('unsaved.discard'), cancelLabel: t('unsaved.keep') };
-    if (!note.trim() || (await confirm({ ...question, destructive: true }))) onClose();
+    if (!note.trim() || (await confirmDiscard())) onClose();
     // A swipe has already dismissed the sheet, so it is presented anew.
     else setOpenings(openings + 1);
   }

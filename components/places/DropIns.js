@@ -9,8 +9,8 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { MemberRow } from '../MemberRow';
 import { PinnedBar } from '../PinnedBar';
-import { ShowMore } from '../plans/ShowMore';
 import { QueryStatus } from '../QueryStatus';
+import { ShowMore } from '../ShowMore';
 import { Row } from '../Stack';
 
 export function DropInsCard({ place }) {

@@ -9,8 +9,8 @@ import { Card } from '../Card';
 import { MemberRow } from '../MemberRow';
 import { QueryStatus } from '../QueryStatus';
 import { RoundButton } from '../RoundButton';
+import { ShowMore } from '../ShowMore';
 import { Stack } from '../Stack';
-import { ShowMore } from './ShowMore';
 
 function Companion({ member }) {
   const { t } = useTranslation('plans');

@@ -7,8 +7,8 @@ import { PLAN_LIMITS } from '../../rules/plans';
 import { Button } from '../Button';
 import { FormChoiceChips } from '../Chips';
 import { Sheet } from '../Sheet';
+import { ShowMore } from '../ShowMore';
 import { FormTextField } from '../TextField';
-import { ShowMore } from './ShowMore';
 
 function ConcernForm({ plan, onDone }) {
   const { t } = useTranslation('plans');

@@ -13,9 +13,9 @@ import { MemberRow } from '../MemberRow';
 import { MenuSheet } from '../MenuSheet';
 import { QueryStatus } from '../QueryStatus';
 import { RoundButton } from '../RoundButton';
+import { ShowMore } from '../ShowMore';
 import { SwitchRow } from '../SwitchRow';
 import { Fact } from './Fact';
-import { ShowMore } from './ShowMore';
 
 function GuestMenu({ plan, guest, status, actions, onClose }) {
   const { t } = useTranslation('plans');

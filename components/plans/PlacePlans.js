@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { QueryStatus } from '../QueryStatus';
 import { Segments } from '../Segments';
-import { ShowMore } from './ShowMore';
+import { ShowMore } from '../ShowMore';
 import { SharedPlanCard } from './SharedPlanCard';
 
 /** The Sun Plans section of a place's page. */

@@ -8,8 +8,8 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { MemberRow } from '../MemberRow';
 import { QueryStatus } from '../QueryStatus';
+import { ShowMore } from '../ShowMore';
 import { Row, Stack } from '../Stack';
-import { ShowMore } from './ShowMore';
 
 function JoinRequest({ plan, member }) {
   const { t } = useTranslation('plans');

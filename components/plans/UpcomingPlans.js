@@ -1,19 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { space } from '../../constants/theme';
+import { size, space } from '../../constants/theme';
 import { usePosition } from '../../hooks/places/usePosition';
 import { useUpcomingPlans } from '../../hooks/plans/usePlanList';
 import { formatDistanceTo } from '../../utils/distance';
 import { Chip } from '../Chips';
+import { FLOATING_SPACE } from '../FloatingButton';
 import { PagedList } from '../PagedList';
+import { Row } from '../Stack';
 import { PlanCard } from './PlanCard';
 
 const FILTERS = { weekend: 'calendar-outline', newcomerFriendly: 'leaf-outline', friendsGoing: 'people-outline' };
 
+/** It scrolls past the edge of a phone. A tablet has no edge there to explain a cut chip, so it wraps. */
+function ChipStrip({ children }) {
+  if (useWindowDimensions().width > size.column) return <Row wrap>{children}</Row>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** Every coming plan that the member may see. `hostAction` is what an empty list offers. */
-export function UpcomingPlans({ hostAction, footSpace }) {
+export function UpcomingPlans({ hostAction }) {
   const { t } = useTranslation('plans');
   const { position, enable } = usePosition();
   const [filters, setFilters] = useState({});
@@ -27,12 +44,7 @@ export function UpcomingPlans({ hostAction, footSpace }) {
     : ['upcoming', hostAction];
 
   const chips = (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {Object.entries(FILTERS).map(([name, icon]) => (
         <Chip
           key={name}
@@ -43,14 +55,14 @@ export function UpcomingPlans({ hostAction, footSpace }) {
         />
       ))}
       <Chip icon="navigate-outline" label={t('filters.nearest')} selected={Boolean(nearTo)} onPress={toggleNearest} />
-    </ScrollView>
+    </ChipStrip>
   );
 
   return (
     <PagedList
       query={query}
       header={chips}
-      footSpace={footSpace}
+      footSpace={FLOATING_SPACE}
       extraData={position}
       empty={{ icon: 'sunny-outline', title: t(`empty.${kind}.title`), body: t(`empty.${kind}.body`), action }}
       renderItem={({ item }) => <PlanCard plan={item} distance={formatDistanceTo(item.place, position)} />}

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { showError } from '../../services/ErrorService';
 import { useDownload } from '../media/useBorrowedFile';
-import { useForeground } from './useForeground';
+import { useForeground } from '../useForeground';
 
 /** Uses up the member's one view. It gives the file's address for as long as the app stays in front. */
 export function useViewOnce(messageId, close) {

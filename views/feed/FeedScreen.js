@@ -1,28 +1,23 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { PostList } from '../../components/feed/PostList';
 import { StoryRail } from '../../components/feed/StoryRail';
 import { UnsentPost } from '../../components/feed/UnsentPost';
-import { RoundButton } from '../../components/RoundButton';
+import { FLOATING_SPACE, FloatingButton } from '../../components/FloatingButton';
 import { Segments } from '../../components/Segments';
 import { Stack } from '../../components/Stack';
 import { TabScreen } from '../../components/TabScreen';
 import { space } from '../../constants/theme';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { useUnsentPosts } from '../../hooks/feed/useOutbox';
-import { useBottomClearance } from '../../hooks/useInsets';
-import { themedStyles } from '../../hooks/useTheme';
 import { FEED_SCOPES } from '../../rules/posts';
 
-const COMPOSE_SIZE = 56;
-
-function Timeline({ scope, onFindFriends }) {
+function Timeline({ scope, emptyAction }) {
   const { t } = useTranslation('feed');
-  const styles = useStyles();
   const { query, hasNewPosts, showNewest } = useFeed(scope);
   const unsent = useUnsentPosts();
   const list = useRef(null);
@@ -39,7 +34,7 @@ function Timeline({ scope, onFindFriends }) {
         ref={list}
         query={query}
         onRefresh={showNewest}
-        footSpace={COMPOSE_SIZE}
+        footSpace={FLOATING_SPACE}
         header={
           <>
             <StoryRail scope={scope} />
@@ -52,7 +47,7 @@ function Timeline({ scope, onFindFriends }) {
           icon: 'people-outline',
           title: t('empty.title'),
           body: t(`empty.${scope}`),
-          action: { label: t('empty.action'), onPress: onFindFriends },
+          action: emptyAction,
         }}
       />
       {hasNewPosts && (
@@ -66,32 +61,20 @@ function Timeline({ scope, onFindFriends }) {
 
 export function FeedScreen({ navigation }) {
   const { t } = useTranslation('feed');
-  const styles = useStyles();
   const [scope, setScope] = useState('everyone');
-  const bottom = useBottomClearance() + space.md;
   const scopes = FEED_SCOPES.map((value) => ({ value, label: t(`scopes.${value}`) }));
+  const write = () => navigation.navigate('Composer');
+  const emptyActions = {
+    everyone: { label: t('empty.sayHello'), onPress: write },
+    friends: { label: t('empty.findFriends'), onPress: () => navigation.navigate('People') },
+  };
 
   return (
     <TabScreen title={t('tabs.feed')} header={<Segments options={scopes} value={scope} onChange={setScope} />}>
-      <Timeline key={scope} scope={scope} onFindFriends={() => navigation.navigate('People')} />
-      <RoundButton
-        kind="solid"
-        icon="create"
-        label={t('write')}
-        style={[styles.compose, { bottom }]}
-        onPress={() => navigation.navigate('Composer')}
-      />
+      <Timeline key={scope} scope={scope} emptyAction={emptyActions[scope]} />
+      <FloatingButton icon="create" label={t('write')} onPress={write} />
     </TabScreen>
   );
 }
 
-const useStyles = themedStyles(({ shadows }) => ({
-  pill: { position: 'absolute', top: space.sm, alignSelf: 'center' },
-  compose: {
-    position: 'absolute',
-    right: space.gutter,
-    width: COMPOSE_SIZE,
-    height: COMPOSE_SIZE,
-    ...shadows.floating,
-  },
-}));
+const styles = StyleSheet.create({ pill: { position: 'absolute', top: space.sm, alignSelf: 'center' } });

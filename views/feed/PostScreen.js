@@ -9,8 +9,8 @@ import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { usePost } from '../../hooks/feed/useFeed';
-import { useIsOnShow } from '../../hooks/feed/useIsOnShow';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOnShow } from '../../hooks/useIsOnShow';
 
 export function PostScreen({ route }) {
   const { t } = useTranslation('feed');

@@ -9,10 +9,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePostSheets } from '../../components/feed/PostSheets';
 import { StoryPage } from '../../components/feed/StoryPage';
 import { RoundButton } from '../../components/RoundButton';
-import { useIsOnShow } from '../../hooks/feed/useIsOnShow';
 import { useStoryPlayer } from '../../hooks/feed/useStories';
 import { useCurrentDialog } from '../../hooks/useCurrentOverlay';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOnShow } from '../../hooks/useIsOnShow';
 import { themedStyles } from '../../hooks/useTheme';
 
 const CLOSING_DRAG = 120;

@@ -2,17 +2,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radius, size } from '../../../constants/theme';
 import { useComposer } from '../../../hooks/chat/useComposer';
 import { AppText } from '../../AppText';
 import { GifSheet } from '../../media/GifSheet';
 import { MenuSheet } from '../../MenuSheet';
 import { PinnedBar } from '../../PinnedBar';
 import { RoundButton } from '../../RoundButton';
-import { Row, Stack } from '../../Stack';
-import { TextField } from '../../TextField';
+import { SendRow } from '../../SendRow';
+import { Row } from '../../Stack';
 import { AttachmentTray } from './AttachmentTray';
-import { growsWithText } from './growsWithText';
 import { Quote } from './Quote';
 
 function AttachMenu({ composer: { attach, inCommunity, hasRoom }, onGif, onClose }) {
@@ -60,36 +58,21 @@ export function ComposerBar({ conversationId, replyTo, onReplied }) {
           {t('composer.tooLong', { count: composer.excess })}
         </AppText>
       )}
-      <Row style={styles.bar}>
+      <SendRow
+        ref={input}
+        label={t('composer.label')}
+        value={composer.text}
+        onChangeText={composer.type}
+        sendLabel={t('composer.send')}
+        canSend={composer.canSend}
+        onSend={composer.send}
+      >
         <RoundButton icon="add" label={t('composer.attach')} onPress={openAttach} />
-        <Stack grow>
-          <TextField
-            ref={input}
-            multiline
-            aria-label={t('composer.label')}
-            placeholder={t('composer.label')}
-            value={composer.text}
-            onChangeText={composer.type}
-            style={[styles.input, growsWithText]}
-          />
-        </Stack>
-        <RoundButton
-          kind="solid"
-          icon="arrow-up"
-          label={t('composer.send')}
-          disabled={!composer.canSend}
-          onPress={composer.send}
-        />
-      </Row>
+      </SendRow>
       {sheet === 'attach' && <AttachMenu composer={composer} onGif={() => setSheet('gif')} onClose={close} />}
       {sheet === 'gif' && <GifSheet onPick={composer.sendGif} onClose={close} />}
     </PinnedBar>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { alignItems: 'flex-end' },
-  quote: { flex: 1 },
-  // Five lines, and then it scrolls.
-  input: { minHeight: size.touch, maxHeight: 124, paddingVertical: 10, lineHeight: 20, borderRadius: radius.lg },
-});
+const styles = StyleSheet.create({ quote: { flex: 1 } });

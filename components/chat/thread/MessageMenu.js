@@ -1,35 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { radius, size } from '../../../constants/theme';
 import { useMessageActions } from '../../../hooks/chat/useMessageActions';
-import { themedStyles } from '../../../hooks/useTheme';
 import { MESSAGE_REACTIONS } from '../../../rules/chat';
 import { quoteOf, REACTION_EMOJI } from '../../../utils/chat';
-import { AppText } from '../../AppText';
+import { EmojiButton } from '../../EmojiButton';
 import { MenuSheet } from '../../MenuSheet';
 import { Row } from '../../Stack';
-import { Touchable } from '../../Touchable';
 import { Quote } from './Quote';
 
 function ReactionPicker({ chosen, onChoose }) {
   const { t } = useTranslation('chat');
-  const styles = useStyles();
   return (
     <Row gap="none" style={styles.picker}>
       {MESSAGE_REACTIONS.map((kind) => (
-        <Touchable
-          haptic
+        <EmojiButton
           key={kind}
           role="checkbox"
+          emoji={REACTION_EMOJI[kind]}
           label={t(`reactions.${kind}`)}
+          chosen={kind === chosen}
           aria-checked={kind === chosen}
           onPress={() => onChoose(kind)}
-          style={[styles.reaction, kind === chosen && styles.chosen]}
-        >
-          <AppText variant="tabTitle" maxFontSizeMultiplier={1.2}>
-            {REACTION_EMOJI[kind]}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </Row>
   );
@@ -65,15 +58,4 @@ export function MessageMenu({ row: { message, mine }, writable, onReply, onOrigi
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  picker: { justifyContent: 'space-between' },
-  reaction: {
-    width: size.touch,
-    height: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.well,
-  },
-  chosen: { backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ picker: { justifyContent: 'space-between' } });

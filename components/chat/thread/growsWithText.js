@@ -1,2 +1,0 @@
-/** A phone's multiline input grows unaided. */
-export const growsWithText = null;
