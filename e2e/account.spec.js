@@ -4,6 +4,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { milliseconds } from 'date-fns/milliseconds';
 import { unzipSync } from 'fflate';
 
+import { bubble, pair, sendAs } from './support/chat.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 import { addFacePhoto, fillSetup, signInAs } from './support/joining.js';
@@ -42,6 +43,29 @@ test('Setup names each fault beside its field and keeps what was typed', async (
   await button(page, 'Continue').click();
   await expect(button(page, 'Buy Yearly')).toBeVisible();
 });
+
+for (const [timezoneId, now] of [
+  ['America/Los_Angeles', '2027-03-10T20:00:00-08:00'],
+  ['Pacific/Auckland', '2027-03-10T22:00:00+13:00'],
+]) {
+  test(`in ${timezoneId} 18 today passes Setup with the date as typed, and 18 tomorrow does not`, async ({
+    server,
+    openApp,
+  }) => {
+    server.clock.set(now);
+    const newcomer = await server.signIn('new@example.com');
+    const page = await openApp(newcomer, '', { timezoneId });
+    await addFacePhoto(page);
+    await page.clock.setSystemTime(now);
+    await fillSetup(page, { name: 'Robin', username: 'robin', birthDate: '2009-03-11' });
+    await button(page, 'Continue').click();
+    await expect(text(page, 'You must be 18 or older to join.')).toBeVisible();
+    await page.getByLabel('Date of birth').fill('2009-03-10');
+    await button(page, 'Continue').click();
+    await expect(button(page, 'Buy Yearly')).toBeVisible();
+    expect((await newcomer.get('/me')).profile).toMatchObject({ birthDate: '2009-03-10', accountType: 'couple' });
+  });
+}
 
 test('acceptance check 2: an expired membership meets the Paywall, and Yearly opens Home with Premium', async ({
   server,
@@ -127,6 +151,17 @@ test('a member signs out another device, downloads their data and deletes the ac
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`Robin|${robin.id}|${robin.token}`));
+});
+
+test('the messages of someone who deletes their account show as "Deleted member"', async ({ server, openApp }) => {
+  const { ann, ben, id, path } = await pair(server);
+  await sendAs(ben, id, 'See you there');
+  const page = await openApp(ann, path);
+  await expect(bubble(page, 'See you there')).toHaveAccessibleName(/^Ben:/);
+  await ben.delete('/me');
+  await expect(bubble(page, 'See you there')).toHaveAccessibleName(/^Deleted member:/);
+  await expect(field(page, 'Message')).toHaveCount(0);
+  await expect(text(page, /\bBen\b/)).toHaveCount(0);
 });
 
 test('a server that takes 10 seconds gets a retry toast', async ({ server, openApp }) => {

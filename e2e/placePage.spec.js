@@ -1,4 +1,6 @@
+import { drawClip } from '../scripts/demo/drawings.js';
 import { preparePlans } from '../server/testing/plans.js';
+import { readAll } from '../server/testing/reading.js';
 import { button, expect, field, openTab, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
@@ -31,6 +33,52 @@ test('a place’s page has its directions, its visitors, and its upcoming and pa
   await button(page, 'Create a Sun Plan').click();
   await expect(field(page, 'Title')).toBeVisible();
   await expect(text(page, place.name)).toBeVisible();
+});
+
+test('a clip posted from a place’s page carries its tag, which leads back there', async ({ server, openApp }) => {
+  const { place } = await preparePlans(server);
+  const robin = await server.join('Robin');
+  const page = await openApp(robin, `places/${place.id}`);
+  await button(page, 'Post a photo').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Library').click();
+  await (await chooser).setFiles({ name: 'clip.mp4', mimeType: 'video/mp4', buffer: await drawClip('waves') });
+  await page.getByRole('switch', { name: 'Everyone pictured is an adult' }).click();
+  await button(page, 'Share').click();
+  await expect.poll(() => readAll(robin, '/feed')).toMatchObject([{ placeId: place.id, media: [{ kind: 'video' }] }]);
+
+  await page.goto(`${server.url}/app/feed`);
+  await page.getByRole('article').getByText(place.name).click();
+  await expect(button(page, 'Directions')).toBeVisible();
+});
+
+test('a reported comment and a reported place go at once for their reporter, and wait in the queue', async ({
+  server,
+  openApp,
+}) => {
+  const { place, moderator } = await preparePlans(server);
+  const [ana, ben] = [await server.join('Ana'), await server.join('Ben')];
+  const comment = await ana.put(`/places/${place.id}/rating`, { rating: 1, text: 'Buy my towels' });
+  const page = await openApp(ben, 'places', {
+    geolocation: { latitude: place.lat, longitude: place.lng },
+    permissions: ['geolocation'],
+  });
+  const card = button(page, new RegExp(`^${place.name}`));
+  await card.click();
+  await button(page, 'More about the comment by Ana').click();
+  await button(page, 'Report').click();
+  await button(page, /^Spam/).click();
+  await expect(text(page, 'Buy my towels')).toHaveCount(0);
+
+  await button(page, 'More about this place').click();
+  await button(page, 'Report this place').click();
+  await button(page, /^Wrong place details/).click();
+  await expect(button(page, 'Showing: Nearby')).toBeVisible();
+  await expect(card).toHaveCount(0);
+  expect(await readAll(moderator, '/moderation/reports')).toMatchObject([
+    { targetId: comment.id },
+    { targetId: place.id },
+  ]);
 });
 
 test('a moderator removes a place and restores it from the console', async ({ server, openApp }) => {
