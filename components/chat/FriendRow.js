@@ -24,9 +24,9 @@ export function FriendRow({ friend }) {
   const close = () => setSheet(null);
 
   return (
-    <Card>
-      <MemberRow member={friend} detail={t('friends.since', { date: formatDate(friend.friendsSince) })}>
-        <Row gap="none" style={styles.actions}>
+    <Card style={styles.card}>
+      <MemberRow member={friend} avatarSize={44} detail={t('friends.since', { date: formatDate(friend.friendsSince) })}>
+        <Row gap="none">
           <RoundButton
             icon={conversationId ? 'chatbubble' : 'chatbubble-outline'}
             label={t(conversationId ? 'friends.message' : 'friends.ask', { name })}
@@ -55,4 +55,4 @@ export function FriendRow({ friend }) {
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginRight: -space.md } });
+const styles = StyleSheet.create({ card: { padding: space.md, paddingRight: 0 } });

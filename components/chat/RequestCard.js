@@ -105,11 +105,8 @@ export function RequestCard({ request }) {
 
   return (
     <Card style={received && styles.received}>
-      <Row>
-        <Row grow wrap gap="xs">
-          <Tag icon={kind === 'chat' ? 'chatbubble' : 'person-add'} label={t(`request.kinds.${kind}`)} />
-          {member.premium && <Tag kind="gold" label={t('common:premium')} />}
-        </Row>
+      <Row wrap style={styles.top}>
+        <Tag icon={kind === 'chat' ? 'chatbubble' : 'person-add'} label={t(`request.kinds.${kind}`)} />
         <AppText variant="caption" tone="faint">
           {formatAge(createdAt)}
         </AppText>
@@ -131,6 +128,7 @@ export function RequestCard({ request }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  top: { justifyContent: 'space-between' },
   received: { paddingBottom: space.xs },
   firstMessage: { padding: space.md, borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.well },
 }));

@@ -14,7 +14,13 @@ export function CommentRow({ comment, onCard, onOpenAuthor, onReply, onMenu }) {
   const name = comment.author.displayName;
   return (
     <Stack gap="xs" style={[styles.comment, onCard && styles.onCard, comment.parentId && styles.reply]}>
-      <MemberRow member={comment.author} avatarSize={32} detail={formatAge(comment.createdAt)} onPress={onOpenAuthor}>
+      <MemberRow
+        member={comment.author}
+        avatarSize={32}
+        nameVariant="strong"
+        detail={formatAge(comment.createdAt)}
+        onPress={onOpenAuthor}
+      >
         {onReply && (
           <RoundButton
             kind="plain"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useComments } from '../../hooks/feed/useComments';
 import { useAccount } from '../../hooks/useAccount';
@@ -35,11 +36,12 @@ export function CommentThread({ post, header, inSheet, onLeave, onRefresh }) {
   const [reporting, setReporting] = useState(null);
   const [sentId, setSentId] = useState(null);
   const list = useRef(null);
+  const animated = !useReducedMotion();
 
   const sentIndex = comments.findIndex(({ id }) => id === sentId);
   useEffect(() => {
-    if (sentIndex >= 0) list.current.scrollToIndex({ index: sentIndex, viewPosition: 1, animated: true });
-  }, [sentIndex]);
+    if (sentIndex >= 0) list.current.scrollToIndex({ index: sentIndex, viewPosition: 1, animated });
+  }, [sentIndex, animated]);
 
   function openAuthor({ userId }) {
     onLeave?.();

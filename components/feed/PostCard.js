@@ -48,7 +48,7 @@ export const PostCard = memo(function PostCard({ post, playing, unfolded, openSh
       </PostContent>
       {repostOf && (
         <Stack style={styles.original}>
-          <PostContent post={repostOf} playing={playing} unfolded={unfolded} avatarSize={32}>
+          <PostContent post={repostOf} playing={playing} unfolded={unfolded} reposted>
             {menuFor(repostOf)}
           </PostContent>
         </Stack>

@@ -12,8 +12,12 @@ import { MemberRow } from '../MemberRow';
 import { SharedPlanCard } from '../plans/SharedPlanCard';
 import { Touchable } from '../Touchable';
 
-const FOLDED_LINES = 8;
-const isLong = (text) => text.length > 480 || text.split('\n').length > FOLDED_LINES;
+// Folding must hide something even in a tablet's column, or Read more would do nothing.
+const FOLDED_LINES = 6;
+const isLong = (text) => text.length > 540 || text.split('\n').length > FOLDED_LINES + 2;
+
+const AUTHOR = { avatarSize: 44 };
+const SMALL_AUTHOR = { avatarSize: 32, nameVariant: 'strong' };
 
 function TextLink({ icon, label, ...props }) {
   return (
@@ -41,7 +45,7 @@ function PostText({ text, unfolded }) {
 }
 
 /** Who wrote a post and what it holds. `children` go beside the author. */
-export function PostContent({ post, playing, unfolded, avatarSize = 44, children }) {
+export function PostContent({ post, playing, unfolded, reposted, children }) {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { id, author, text, media, place } = post;
@@ -56,7 +60,7 @@ export function PostContent({ post, playing, unfolded, avatarSize = 44, children
   // The keys keep an unfolded text or a lifted cover from passing to another post when the list reuses this row.
   return (
     <>
-      <MemberRow member={author} avatarSize={avatarSize} detail={facts.filter(Boolean).join(' · ')}>
+      <MemberRow member={author} {...(reposted ? SMALL_AUTHOR : AUTHOR)} detail={facts.filter(Boolean).join(' · ')}>
         {children}
       </MemberRow>
       {text !== '' && <PostText key={`text ${id}`} text={text} unfolded={unfolded} />}

@@ -20,8 +20,9 @@ import { StoryProgress } from './StoryProgress';
 
 const SHORTEST_MS = 5000;
 const MS_PER_CHARACTER = 55;
-// Longer words than this open as a post, where they can be read at leisure.
-const MOST_SHOWN = { alone: 280, underMedia: 120 };
+// More characters than `surelyFit` can be cut on a small phone or with large text, so they also open as a post.
+const WORDS_ALONE = { lines: 10, mostRead: 280, surelyFit: 90 };
+const WORDS_UNDER_MEDIA = { lines: 3, mostRead: 120, surelyFit: 45 };
 
 function StoryAuthor({ story }) {
   const styles = useStyles();
@@ -59,10 +60,9 @@ export function StoryPage({ player: { slide, siblings, next, previous }, interru
   const [loaded, setLoaded] = useState(!media);
   const playing = !(held || covered || interrupted);
 
-  const room = media ? MOST_SHOWN.underMedia : MOST_SHOWN.alone;
-  const lines = media ? 3 : 10;
-  const overflows = story.text.length > room || story.text.split('\n').length > lines;
-  const readingTime = Math.max(SHORTEST_MS, Math.min(story.text.length, room) * MS_PER_CHARACTER);
+  const { lines, mostRead, surelyFit } = media ? WORDS_UNDER_MEDIA : WORDS_ALONE;
+  const mayBeCut = story.text.length > surelyFit || story.text.split('\n').length > lines;
+  const readingTime = Math.max(SHORTEST_MS, Math.min(story.text.length, mostRead) * MS_PER_CHARACTER);
   const hold = {
     delayLongPress: 250,
     onPressIn: () => setHeld(true),
@@ -90,12 +90,7 @@ export function StoryPage({ player: { slide, siblings, next, previous }, interru
       <View style={styles.stage}>
         {!media && (
           <LinearGradient colors={gradients.signature} style={styles.words}>
-            <AppText
-              variant={story.text.length > 90 ? 'section' : 'title'}
-              tone="onAccent"
-              centred
-              numberOfLines={lines}
-            >
+            <AppText variant={mayBeCut ? 'section' : 'title'} tone="onAccent" centred numberOfLines={lines}>
               {story.text}
             </AppText>
           </LinearGradient>
@@ -142,11 +137,11 @@ export function StoryPage({ player: { slide, siblings, next, previous }, interru
               onPress={() => openSheet('viewers', story)}
             />
           )}
-          {(overflows || story.planId) && (
+          {(mayBeCut || story.planId) && (
             <Button
               small
               kind="secondary"
-              label={t('post.readMore')}
+              label={t('stories.open')}
               onPress={() => navigation.navigate('Post', { postId: story.id })}
             />
           )}
@@ -169,7 +164,7 @@ const useStyles = themedStyles(() => ({
   bar: { paddingHorizontal: space.md, paddingVertical: space.sm },
   author: { flex: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stage: { flex: 1, justifyContent: 'center' },
-  words: { flex: 1, justifyContent: 'center', padding: space.xl, borderRadius: space.xl },
+  words: { flex: 1, justifyContent: 'center', overflow: 'hidden', padding: space.xl, borderRadius: space.xl },
   zones: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   back: { flex: 35 },
   forward: { flex: 65 },

@@ -17,7 +17,7 @@ function Stop({ caption, strong, children, ...props }) {
   return (
     <Touchable haptic style={styles.stop} {...props}>
       {children}
-      <AppText variant="caption" tone={strong ? 'text' : 'faint'} numberOfLines={1}>
+      <AppText variant="caption" tone={strong ? 'text' : 'faint'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {caption}
       </AppText>
     </Touchable>
@@ -46,17 +46,38 @@ function Ring({ ring: { author, mine, seen }, onPress }) {
   );
 }
 
+function NoStories({ query: { data, error, refetch } }) {
+  const { t } = useTranslation('feed');
+  const styles = useStyles();
+  if (data) {
+    return (
+      <View style={styles.notice}>
+        <AppText tone="muted">{t('stories.none')}</AppText>
+      </View>
+    );
+  }
+  if (!error) return null;
+  return (
+    <Touchable label={t('stories.failed')} onPress={() => refetch()} style={styles.notice}>
+      <AppText variant="strong" tone="accentText">
+        {t('stories.failed')}
+      </AppText>
+    </Touchable>
+  );
+}
+
 export function StoryRail({ scope }) {
   const { t } = useTranslation('feed');
   const styles = useStyles();
   const navigation = useNavigation();
   const { query, rings } = useStoryRings(scope);
   return (
-    <Card style={styles.card}>
+    <Card gap="none" style={styles.card}>
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}
         data={rings}
+        style={rings.length === 0 && styles.onlyAdd}
         contentContainerStyle={styles.rail}
         onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
         renderItem={({ item }) => (
@@ -74,12 +95,15 @@ export function StoryRail({ scope }) {
           </Stop>
         }
       />
+      {rings.length === 0 && <NoStories query={query} />}
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { padding: 0 },
+  onlyAdd: { flexGrow: 0, flexShrink: 0 },
+  card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
+  notice: { flex: 1, justifyContent: 'center', paddingVertical: space.md, paddingRight: space.lg },
   rail: { paddingVertical: space.md, paddingHorizontal: space.sm },
   stop: { width: 78, paddingHorizontal: 2, alignItems: 'center', gap: space.xs },
   disc: { width: 66, height: 66, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

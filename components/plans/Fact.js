@@ -8,7 +8,7 @@ export function Fact({ icon, children }) {
     <Row gap="xs">
       <Icon name={icon} size={14} tone="faint" />
       <Stack grow>
-        <AppText tone="muted" numberOfLines={1}>
+        <AppText tone="muted" numberOfLines={2}>
           {children}
         </AppText>
       </Stack>

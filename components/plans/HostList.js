@@ -16,7 +16,12 @@ export function HostList({ plan, onInvite }) {
   return (
     <Card title={t('hosts.title')}>
       {plan.hosts.map((host) => (
-        <MemberRow key={host.id} member={host} detail={t(host.id === plan.hostId ? 'hosts.lead' : 'hosts.cohost')}>
+        <MemberRow
+          key={host.id}
+          member={host}
+          avatarSize={44}
+          detail={t(host.id === plan.hostId ? 'hosts.lead' : 'hosts.cohost')}
+        >
           {leads && host.id !== plan.hostId && (
             <RoundButton
               kind="plain"

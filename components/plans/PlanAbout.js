@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isOver } from '../../rules/plans';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Field } from '../Field';
 import { ListRow } from '../ListRow';
 import { Stack } from '../Stack';
 
@@ -10,10 +11,14 @@ export function PlanAbout({ plan }) {
   const { t } = useTranslation('plans');
   const meetingPointComes = plan.hasMeetingPoint && !plan.meetingPoint && !isOver(plan, new Date());
   return (
-    <Card title={t('about.title')} gap="sm">
+    <Card title={t('about.title')}>
       {plan.description !== '' && <AppText variant="reading">{plan.description}</AppText>}
+      {plan.bring !== '' && (
+        <Field label={t('fields.bring')}>
+          <AppText variant="reading">{plan.bring}</AppText>
+        </Field>
+      )}
       <Stack gap="none">
-        {plan.bring !== '' && <ListRow icon="bag-outline" label={plan.bring} hint={t('fields.bring')} />}
         <ListRow icon="camera-outline" label={t(`photoRules.${plan.photoRule}`)} />
         <ListRow
           icon="eye-outline"

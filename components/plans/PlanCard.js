@@ -22,7 +22,7 @@ function FriendFaces({ friends: { count, faces } }) {
         <Avatar key={friend.id} member={friend} size={30} style={styles.face} />
       ))}
       <Stack grow>
-        <AppText variant="caption" tone="muted" numberOfLines={1}>
+        <AppText variant="caption" tone="muted" numberOfLines={2}>
           {t('card.friends', { count: count - 1, name: faces[0].displayName })}
         </AppText>
       </Stack>

@@ -19,7 +19,7 @@ export function PlanHeading({ plan }) {
         <AppText variant="strong" tone="accentText">
           {isAbroad ? t('time.inZone', { time, zone: zoneName(place.timeZone) }) : time}
         </AppText>
-        <AppText variant="name" numberOfLines={2}>
+        <AppText variant="name" style={styles.title} numberOfLines={3}>
           {plan.title}
         </AppText>
         {isAbroad && (
@@ -32,4 +32,8 @@ export function PlanHeading({ plan }) {
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  // A short right-to-left title stays by its date.
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

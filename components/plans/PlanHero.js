@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../../constants/theme';
@@ -13,8 +13,9 @@ const OVERLAP = 44;
 export function PlanHero({ place }) {
   const { gradients } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
-    <View style={[styles.hero, { height: HEIGHT + top }]}>
+    <View style={[styles.hero, { width, height: HEIGHT + top }]}>
       <PlaceArt type={place.type} seed={place.id} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={gradients.intoPage} style={styles.fade} />
     </View>
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
   hero: {
     justifyContent: 'flex-end',
     marginTop: -space.gutter,
-    marginHorizontal: -space.gutter,
+    alignSelf: 'center',
     marginBottom: -OVERLAP - space.lg,
   },
   fade: { height: 72 },

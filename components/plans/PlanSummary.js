@@ -21,6 +21,7 @@ export function PlanSummary({ plan }) {
   const { place } = plan;
   const standing = standingTag(plan);
   const seats = describeSeats(plan);
+  const isLong = plan.title.length > 36;
   const isAbroad = differsFromOwnTime(plan.startsAt, place.timeZone);
 
   return (
@@ -30,10 +31,10 @@ export function PlanSummary({ plan }) {
         {seats && <Tag kind="neutral" label={seats} />}
         {plan.newcomerFriendly && <Tag icon="leaf-outline" label={t('newcomerFriendly')} />}
       </Row>
-      <Row gap="md">
+      <Row gap="md" style={isLong && styles.top}>
         <DateTile plan={plan} />
         <Stack grow>
-          <AppText heading variant={plan.title.length > 36 ? 'section' : 'tabTitle'}>
+          <AppText heading variant={isLong ? 'section' : 'tabTitle'}>
             {plan.title}
           </AppText>
         </Stack>
@@ -55,4 +56,4 @@ export function PlanSummary({ plan }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { borderRadius: radius.xl } });
+const styles = StyleSheet.create({ card: { borderRadius: radius.xl }, top: { alignItems: 'flex-start' } });

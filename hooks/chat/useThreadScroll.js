@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useReadMarks } from './useReadMarks';
 
@@ -14,6 +15,7 @@ export function useThreadScroll(thread, list) {
   const dragged = useRef(false);
   const atEnd = useRef(true);
   const height = useRef(0);
+  const animated = !useReducedMotion();
 
   const seen = rows.slice(0, rows.findIndex(({ key }) => key === lastSeenKey) + 1);
   useReadMarks(thread, seen.findLast(({ message }) => message.id)?.message);
@@ -49,7 +51,7 @@ export function useThreadScroll(thread, list) {
       if (atEnd.current && layout.height > 0 && layout.height < height.current) toLatest();
       height.current = layout.height;
     },
-    toMessage: (id) => scrollTo(({ message }) => message.id === id, { viewPosition: 0.3, animated: true }),
+    toMessage: (id) => scrollTo(({ message }) => message.id === id, { viewPosition: 0.3, animated }),
     unreadBelow: rows.filter(({ mine, message }) => !mine && message.seq > conversation?.readSeq).length,
     listProps: {
       onLoad: () => setDrawn(true),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,8 +9,10 @@ import { LockedBar } from '../../components/chat/thread/LockedBar';
 import { MessageList } from '../../components/chat/thread/MessageList';
 import { ThreadMenu } from '../../components/chat/thread/ThreadMenu';
 import { ThreadTitle } from '../../components/chat/thread/ThreadTitle';
+import { EmptyCard } from '../../components/EmptyCard';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
 import { space } from '../../constants/theme';
 import { useThread } from '../../hooks/chat/useThread';
 import { quoteOf } from '../../utils/chat';
@@ -23,6 +25,7 @@ function Conversation({ conversationId }) {
   const keyboardOffset = -Math.max(useSafeAreaInsets().bottom - space.md, 0);
 
   const { conversation, rows, loaded, gone } = thread;
+  const showsList = loaded || rows.length > 0;
   const writable = conversation?.state === 'open';
   const replied = rows.find(({ message }) => message.id === repliedId && !message.deleted)?.message;
 
@@ -32,10 +35,16 @@ function Conversation({ conversationId }) {
         title={conversation ? <ThreadTitle conversation={conversation} /> : t('thread.title')}
         actions={conversation && <ThreadMenu conversation={conversation} />}
       >
-        {loaded || rows.length > 0 ? (
+        {showsList ? (
           <MessageList thread={thread} onReply={setRepliedId} />
         ) : (
-          <View style={[styles.fill, styles.status]}>{!gone && <QueryStatus query={thread} />}</View>
+          <ScrollBody>
+            {gone ? (
+              <EmptyCard icon="leaf-outline" title={t('gone.title')} body={t('locked.gone')} />
+            ) : (
+              <QueryStatus query={thread} />
+            )}
+          </ScrollBody>
         )}
         {writable && (
           <ComposerBar
@@ -44,7 +53,7 @@ function Conversation({ conversationId }) {
             onReplied={() => setRepliedId(null)}
           />
         )}
-        {!writable && (conversation || gone) && <LockedBar conversation={conversation} />}
+        {!writable && (conversation || (gone && showsList)) && <LockedBar conversation={conversation} />}
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -55,4 +64,4 @@ export function ConversationScreen({ route: { params } }) {
   return <Conversation key={params.conversationId} conversationId={params.conversationId} />;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, status: { padding: space.gutter } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

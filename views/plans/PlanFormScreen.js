@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormBody } from '../../components/FormBody';
 import { PinnedBar } from '../../components/PinnedBar';
 import { MomentField } from '../../components/plans/MomentField';
 import { PlaceField } from '../../components/plans/PlaceField';
@@ -26,7 +27,7 @@ function PlanForm({ plan, place }) {
 
   return (
     <>
-      <ScrollBody>
+      <FormBody form={form}>
         <Card gap="lg">
           <PlaceField form={form} fixed={editing} />
           <FormTextField {...fieldProps('title')} placeholder={t('form.titlePlaceholder')} limit={PLAN_LIMITS.title} />
@@ -47,7 +48,7 @@ function PlanForm({ plan, place }) {
         </Card>
         <PlanExtras form={form} editing={editing} />
         {editing && <Banner body={t('form.editNotice')} />}
-      </ScrollBody>
+      </FormBody>
       <PinnedBar>
         <Button label={t(editing ? 'form.save' : 'form.create')} busy={form.saving} onPress={form.submit} />
       </PinnedBar>

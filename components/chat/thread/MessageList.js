@@ -8,6 +8,7 @@ import { useThreadScroll } from '../../../hooks/chat/useThreadScroll';
 import { themedStyles } from '../../../hooks/useTheme';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
+import { EmptyCard } from '../../EmptyCard';
 import { ReportSheet } from '../../moderation/ReportSheet';
 import { RoundButton } from '../../RoundButton';
 import { Spinner } from '../../Spinner';
@@ -39,6 +40,15 @@ function Beginning({ thread: { conversation, hasOlder, olderFailed, loadOlder, e
           {t(`thread.start.${conversation.kind}`)}
         </AppText>
       )}
+    </View>
+  );
+}
+
+function Quiet() {
+  const { t } = useTranslation('chat');
+  return (
+    <View style={useStyles().quiet}>
+      <EmptyCard icon="chatbubbles-outline" body={t('thread.quiet')} />
     </View>
   );
 }
@@ -76,6 +86,7 @@ export function MessageList({ thread, onReply }) {
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<Beginning thread={thread} />}
+        ListEmptyComponent={conversation?.state === 'open' ? <Quiet /> : null}
         ListFooterComponent={<View style={styles.foot} />}
         {...scroll.listProps}
       />
@@ -113,6 +124,7 @@ export function MessageList({ thread, onReply }) {
 const useStyles = themedStyles(({ colors, shadows }) => ({
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   beginning: { minHeight: 80, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xxl },
+  quiet: { paddingHorizontal: space.gutter },
   foot: { height: space.md },
   latest: {
     position: 'absolute',
