@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 
 import { sql } from './database/index.js';
-import { joinRoster, reportDeaths } from './roster.js';
+import { hasCompany, joinRoster, leaveRoster, reportDeaths } from './roster.js';
 
 const CHANNEL = 'bus';
 // A NOTIFY payload holds under 8,000 bytes, and a character takes at most four.
@@ -33,7 +33,7 @@ export async function openBus({ databaseUrl }, db, log) {
 async function linkProcesses(databaseUrl, db, topics, log) {
   const self = randomUUID();
   let listener;
-  let leaveRoster;
+  let rosterId;
   let retry;
   let closed = false;
   let waiting = [];
@@ -57,7 +57,7 @@ async function linkProcesses(databaseUrl, db, topics, log) {
       for (const [topic, message] of batch) topics.emit(topic, message);
     });
     await listener.connect();
-    leaveRoster = await joinRoster(db, listener);
+    rosterId = await joinRoster(listener);
     // Before listening, as earlier deaths cost this process's sockets nothing.
     await callRoll();
     await listener.query(`listen ${CHANNEL}`);
@@ -83,7 +83,8 @@ async function linkProcesses(databaseUrl, db, topics, log) {
       try {
         // JSON holds no line break, and an array parameter would have every quote in it escaped.
         await db.rows(sql`
-          select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads.join('\n')}, chr(10)) payload`);
+          select pg_notify(${CHANNEL}, payload) from string_to_table(${payloads.join('\n')}, chr(10)) payload
+          where ${hasCompany(rosterId)}`);
       } catch (error) {
         noteFailure(error);
         if (closed) break;
@@ -106,7 +107,7 @@ async function linkProcesses(databaseUrl, db, topics, log) {
       clearTimeout(retry);
       clearInterval(rollCall);
       await sending;
-      await leaveRoster().catch(noteFailure);
+      await leaveRoster(db, rosterId).catch(noteFailure);
       await listener.end();
     },
   };

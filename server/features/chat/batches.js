@@ -26,7 +26,7 @@ export const batcherOf = perServer((context) => {
         return [];
       });
       // The next batch leaves first, so that the database works on it while this one is delivered.
-      setImmediate(settle, batch, rows, createdAt);
+      setImmediate(settle, batch, rows, createdAt.toISOString());
     }
     working = false;
   }
