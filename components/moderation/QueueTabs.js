@@ -40,7 +40,7 @@ export function QueueTabs({ counts, value, onChange }) {
 const useStyles = themedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: 88,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
