@@ -16,8 +16,10 @@ async function run(client, { text, values }) {
 
   const { rows, fields } = await client.query({ name: statement.name, text, values, rowMode: 'array' });
   const keys = (statement.keys ??= fields.map((field) => camelCase(field.name)));
+  // Copies of one object share its shape, where a wide row built key by key would become a slow dictionary.
+  const blank = (statement.blank ??= Object.fromEntries(keys.map((key) => [key, null])));
   return rows.map((cells) => {
-    const row = {};
+    const row = { ...blank };
     for (let column = 0; column < keys.length; column++) row[keys[column]] = cells[column];
     return row;
   });
