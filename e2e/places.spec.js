@@ -59,10 +59,11 @@ test('acceptance check 8: a drop-in "now" set at 10:00 is gone at 16:01', async 
   await inspect(page, 'place');
 
   server.clock.set('2030-07-10T15:59:00Z');
+  await page.clock.install();
   await page.reload();
   await expect(page.getByRole('link', { name: 'Robin' })).toBeVisible();
   server.clock.set('2030-07-10T16:01:00Z');
-  await page.reload();
+  await page.clock.fastForward('02:00');
   await expect(text(page, 'Nobody has dropped in')).toBeVisible();
 
   await page.context().setOffline(true);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../constants/theme';
-import { useDropIn, usePlaceList } from '../../hooks/places/usePlace';
+import { useDropIn, useDropIns } from '../../hooks/places/usePlace';
 import { DROP_IN_TIMES } from '../../rules/dropIns';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -15,7 +15,7 @@ import { Row } from '../Stack';
 
 export function DropInsCard({ place }) {
   const { t } = useTranslation('places');
-  const query = usePlaceList(place.id, 'drop-ins');
+  const query = useDropIns(place.id);
   return (
     <Card title={t('dropIn.title')}>
       {query.data ? (

@@ -8,19 +8,25 @@ import { refresh } from '../../services/QueryService';
 import { showToast } from '../../stores/overlayStore';
 import { usePagedQuery } from '../usePagedQuery';
 
+// Drop-ins come and run out while a place's page is open.
+const refetchInterval = 60_000;
+
 export const usePlace = (placeId) =>
   useQuery({
     queryKey: ['places', placeId],
     queryFn: () => api.get(`/places/${encodeURIComponent(placeId)}`),
     enabled: Boolean(placeId),
+    refetchInterval,
   });
 
 /** A change to a place. It waits for the server, and then for every list that shows it. */
 export const usePlaceChange = (mutationFn) =>
   useMutation({ mutationFn, onSuccess: () => refresh('places', 'moderation') });
 
-export const usePlaceList = (placeId, list) =>
-  usePagedQuery(['places', placeId, list], `/places/${placeId}/${list}`, { limit: 10 });
+export const usePlaceList = (placeId, list, options) =>
+  usePagedQuery(['places', placeId, list], `/places/${placeId}/${list}`, { limit: 10 }, options);
+
+export const useDropIns = (placeId) => usePlaceList(placeId, 'drop-ins', { refetchInterval });
 
 /** Choosing the present drop-in again takes it back. */
 export function useDropIn({ id, myDropIn }) {
