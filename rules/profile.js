@@ -40,6 +40,12 @@ export const setupBody = z.strictObject({
   username,
   accountType,
   birthDate,
+  utcOffsetMinutes: z
+    .int()
+    .min(-12 * 60)
+    .max(14 * 60)
+    .optional()
+    .describe('Says which day it is for the member. Not stored'),
   bio: bio.default(''),
   photoId: z.guid('Add a photo of your face.'),
   acceptGuidelines: z.literal(true, 'Accept the community guidelines to continue.'),

@@ -32,7 +32,7 @@ export function useSetup() {
   const known = Object.fromEntries(Object.entries(BLANK).map(([field, blank]) => [field, profile?.[field] ?? blank]));
 
   const form = useSchemaForm(schema, { photoId: '', ...known, acceptGuidelines: Boolean(profile) }, async (setup) =>
-    storeAccount(await api.put('/me/profile', setup)),
+    storeAccount(await api.put('/me/profile', { ...setup, utcOffsetMinutes: -new Date().getTimezoneOffset() })),
   );
 
   function choosePhoto({ id, url }) {

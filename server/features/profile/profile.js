@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { ADULT_AGE, isAdultOn } from '../../../rules/age.js';
 import { HIDE_TOGGLES, privacyFields } from '../../../rules/profile.js';
 import { raise } from '../../platform/context.js';
@@ -10,8 +12,9 @@ const TAKEN = 'This username is taken.';
 
 const lockMember = ({ db }, memberId) => db.row(sql`select * from members where id = ${memberId} for no key update`);
 
-export function requireAdult({ clock }, birthDate) {
-  if (isAdultOn(birthDate, clock.now().toISOString().slice(0, 10))) return;
+export function requireAdult({ clock }, birthDate, utcOffsetMinutes = 0) {
+  const today = addMinutes(clock.now(), utcOffsetMinutes).toISOString().slice(0, 10);
+  if (isAdultOn(birthDate, today)) return;
   throw invalid({ birthDate: `You must be ${ADULT_AGE} or older to join.` });
 }
 
@@ -51,7 +54,7 @@ async function saveProfile(context, member, changes) {
 
 export function completeSetup(context, viewer, setup) {
   if (viewer.gate === 'suspended') throw forbidden('Your account is suspended.', 'suspended');
-  requireAdult(context, setup.birthDate);
+  requireAdult(context, setup.birthDate, setup.utcOffsetMinutes);
   return context.transaction(async (context) => {
     const member = await lockMember(context, viewer.id);
     // Changing these would defeat the hide rules.

@@ -47,6 +47,15 @@ test('18 today passes and 18 tomorrow does not', async () => {
   assert.match((await trySetup({ birthDate: '2009-03-11' })).body.fields.birthDate, /18 or older/);
 });
 
+test('a birthday begins at the member’s own midnight', async () => {
+  const statusAt = async (hours, birthDate) => (await trySetup({ birthDate, utcOffsetMinutes: hours * 60 })).status;
+  server.clock.set('2027-03-10T12:00:00Z');
+  assert.deepEqual([await statusAt(13, '2009-03-11'), await statusAt(13, '2009-03-12')], [200, 400]);
+  assert.equal(await statusAt(48, '2009-03-12'), 400);
+  server.clock.set('2027-03-11T02:00:00Z');
+  assert.deepEqual([await statusAt(-8, '2009-03-10'), await statusAt(-8, '2009-03-11')], [200, 400]);
+});
+
 test('one of two spellings of a username wins, and look-alikes are refused', async () => {
   const rivals = await Promise.all(['Sunny', 'sunny'].map((username) => trySetup({ username })));
   assert.deepEqual(rivals.map(({ status }) => status).sort(), [200, 409]);
