@@ -6,6 +6,7 @@ import { accountType, birthDate } from './profile.js';
 import { text } from './text.js';
 
 export const QUEUES = ['reports', 'photos', 'verifications', 'places', 'appeals', 'flags'];
+export const MOST_COUNTED = 100;
 export const SUSPENSION_DAYS = [1, 3, 7, 30];
 export const POSES = [
   'hand_on_head',

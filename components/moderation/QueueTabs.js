@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
-import { QUEUES } from '../../rules/moderation';
+import { MOST_COUNTED, QUEUES } from '../../rules/moderation';
 import { AppText } from '../AppText';
 import { CountBadge } from '../CountBadge';
 import { Row } from '../Stack';
@@ -21,7 +21,7 @@ export function QueueTabs({ counts, value, onChange }) {
             haptic
             key={queue}
             role="tab"
-            label={count ? t('console.waiting', { name, count }) : name}
+            label={count ? t(count < MOST_COUNTED ? 'console.waiting' : 'console.manyWaiting', { name, count }) : name}
             aria-selected={selected}
             onPress={() => onChange(queue)}
             style={[styles.tab, selected && styles.selected]}

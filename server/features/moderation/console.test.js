@@ -130,6 +130,16 @@ test('the queue pages oldest first, with reports about minors on top', async () 
   assert.equal((await moderator.get('/moderation/queues')).reports, 5);
 });
 
+test('a long queue is counted up to 100', async (t) => {
+  const { db } = server.context;
+  const moderator = await server.joinAsModerator();
+  await db.query(`
+    with crowd as (insert into members (created_at) select now() from generate_series(1, 150) returning id)
+    insert into account_flags (member_id, allowances, created_at) select id, '{posts}', now() from crowd`);
+  t.after(() => db.query('delete from account_flags'));
+  assert.equal((await moderator.get('/moderation/queues')).flags, 100);
+});
+
 test('nothing in the console tells moderators of a report about them, or who sent it', async () => {
   const [reported, reporter] = [await server.joinAsModerator(), await server.join()];
   const paths = ['queues', 'reports', 'decided-reports', 'audit', `members/${reporter.id}`];

@@ -6,6 +6,7 @@ import {
   decisionBodies,
   grantBody,
   quarantinePowerBody,
+  MOST_COUNTED,
   QUEUES,
   reasonBody,
   sanctionBody,
@@ -54,8 +55,9 @@ const aboutMember = { querystring: pageQuery.extend({ memberId: id.optional() })
 
 function queueRoutes(app, context) {
   const countsSchema = z.object(Object.fromEntries(QUEUES.map((name) => [name, z.number()])));
-  app.get('/moderation/queues', options('How much waits in each queue', countsSchema), async ({ viewer }) => {
-    const counts = { places: await pendingPlaceCount(context) };
+  const summary = `How much waits in each queue, counted up to ${MOST_COUNTED}`;
+  app.get('/moderation/queues', options(summary, countsSchema), async ({ viewer }) => {
+    const counts = { places: Math.min(await pendingPlaceCount(context), MOST_COUNTED) };
     for (const [name, queue] of Object.entries(queues)) counts[name] = await countQueue(context, viewer, queue);
     return counts;
   });

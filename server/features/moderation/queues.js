@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MOST_COUNTED } from '../../../rules/moderation.js';
 import { empty, raw, sql } from '../../platform/database/index.js';
 import { conflict } from '../../platform/errors.js';
 import { firstRows, readCursor, timeAndId, toPage } from '../../platform/paging.js';
@@ -32,7 +33,8 @@ export async function listQueue({ db }, viewer, queue, { cursor, limit }) {
 }
 
 export async function countQueue({ db }, viewer, queue) {
-  return (await db.row(sql`select count(*) ${waitingFor(viewer, queue)}`)).count;
+  const waiting = firstRows(sql`select ${waitingFor(viewer, queue)}`, MOST_COUNTED);
+  return (await db.row(sql`select count(*) from (${waiting}) waiting`)).count;
 }
 
 /** Locks a row that waits for this moderator. Of two who decide at once, the second is refused. */
