@@ -14,8 +14,21 @@ const OUT_OF_REACH = {
   services: ['navigation', 'views', 'components', 'hooks', 'server'],
   stores: ['navigation', 'views', 'components', 'hooks', 'services', 'server'],
   utils: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'server'],
-  rules: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'utils', 'constants', 'server'],
-  server: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'utils', 'constants'],
+  locales: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'server'],
+  constants: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'server'],
+  rules: [
+    'navigation',
+    'views',
+    'components',
+    'hooks',
+    'services',
+    'stores',
+    'utils',
+    'constants',
+    'locales',
+    'server',
+  ],
+  server: ['navigation', 'views', 'components', 'hooks', 'services', 'stores', 'utils', 'constants', 'locales'],
   'server/platform': ['server/features', 'server/http'],
 };
 

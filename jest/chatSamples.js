@@ -1,5 +1,5 @@
 export const ME = { id: 'me', displayName: 'Ann', username: 'ann' };
-export const BEN = { id: 'ben', displayName: 'Ben', username: 'ben' };
+const BEN = { id: 'ben', displayName: 'Ben', username: 'ben' };
 
 export const sampleMessage = (seq, { sender = BEN, ...fields } = {}) => ({
   id: `message-${seq}`,

@@ -2,7 +2,7 @@ const ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';
 const BITS_PER_CHARACTER = 5;
 
 /** About 5 km across. Nothing finer leaves the device. */
-export const CELL_LENGTH = 5;
+const CELL_LENGTH = 5;
 
 // A geohash names a cell of a grid. Its bits alternate between column and row, starting with the column.
 function gridOf(length) {

@@ -28,7 +28,7 @@ const reason = anyReason.refine(Boolean, NEEDS_REASON);
 const days = z.int().min(1).max(3650).nullish();
 
 /** Each queue's actions, and the one that goes in the member's favour and so needs no reason. */
-export const DECISIONS = {
+const DECISIONS = {
   reports: { actions: ['approve', 'reject', 'warn', 'suspend'], lenient: 'reject' },
   photos: { actions: ['approve', 'reject', 'warn', 'suspend'], lenient: 'approve' },
   verifications: { actions: ['approve', 'reject', 'warn', 'suspend'], lenient: 'approve' },

@@ -4,7 +4,7 @@ import { clientId, id } from './fields.js';
 import { text } from './text.js';
 
 export const POST_MAX = 2000;
-export const COMMENT_MAX = 1000;
+const COMMENT_MAX = 1000;
 export const DESCRIPTION_MAX = 300;
 export const PHOTOS_MAX = 10;
 export const STORY_HOURS = 24;

@@ -3,18 +3,8 @@ import { z } from 'zod';
 import { id } from './fields.js';
 import { text } from './text.js';
 
-export const REPORT_TARGETS = [
-  'user',
-  'post',
-  'story',
-  'comment',
-  'message',
-  'request',
-  'place',
-  'place_comment',
-  'plan',
-];
-export const REPORT_REASONS = [
+const REPORT_TARGETS = ['user', 'post', 'story', 'comment', 'message', 'request', 'place', 'place_comment', 'plan'];
+const REPORT_REASONS = [
   'minor',
   'sexual',
   'solicitation',

@@ -1,13 +1,14 @@
 import EventEmitter from 'eventemitter3';
 
+import { waitAfter } from '../utils/backOff.js';
+
 const OPEN = 1;
 const QUIET_MS = 25_000;
 const ANSWER_MS = 10_000;
-const FIRST_WAIT_MS = 500;
-const LONGEST_WAIT_MS = 15_000;
+const WAITS = { firstMs: 500, longestMs: 15_000 };
 
 // Half of each wait is random, so that a restarted server is not met by everyone at once.
-const waitAfter = (failures) => Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
+const scatteredWaitAfter = (failures) => waitAfter(failures, WAITS) * (0.5 + Math.random() / 2);
 
 /**
  * A socket that keeps itself connected. `connect` returns a new WebSocket.
@@ -38,7 +39,7 @@ export function createReconnectingSocket(connect) {
     Object.assign(current, { onopen: null, onmessage: null, onclose: null }).close();
     current = null;
     opened = false;
-    if (running) after(waitAfter(failures++), dial);
+    if (running) after(scatteredWaitAfter(failures++), dial);
     events.emit('close', { code, wasOpen });
   }
 

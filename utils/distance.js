@@ -7,7 +7,7 @@ const KM_PER_MILE = 1.609344;
 const REGIONS_WITH_MILES = ['US', 'GB', 'LR', 'MM'];
 
 /** In kilometres or miles, as the device's region has it: "2.4 km", "25 mi". */
-export function formatDistance(km) {
+function formatDistance(km) {
   const [{ measurementSystem, regionCode, languageTag }] = getLocales();
   // A browser does not tell its measurement system.
   const inMiles = measurementSystem ? measurementSystem !== 'metric' : REGIONS_WITH_MILES.includes(regionCode);

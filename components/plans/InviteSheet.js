@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { usePlanMembers } from '../../hooks/plans/usePlan';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { MemberRow } from '../MemberRow';
@@ -45,7 +45,7 @@ function Invitee({ plan, friend, role, onOpen }) {
 function Invitees({ plan, role, onOpen }) {
   const { t } = useTranslation('plans');
   const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim(), 250);
+  const q = useSearchTerm(typed);
   const query = usePlanMembers(plan.id, 'invitees', { q }, { placeholderData: keepPreviousData });
   return (
     <>

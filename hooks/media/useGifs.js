@@ -1,7 +1,6 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { newGif } from '../../rules/media';
 import { api } from '../../services/ApiService';
@@ -10,12 +9,13 @@ import { refresh } from '../../services/QueryService';
 import { confirm, showToast } from '../../stores/overlayStore';
 import { usePagedQuery } from '../usePagedQuery';
 import { useSchemaForm } from '../useSchemaForm';
+import { useSearchTerm } from '../useSearchTerm';
 
 const gifWords = newGif.omit({ mediaId: true });
 
 export function useGifSearch() {
   const [words, setWords] = useState('');
-  const [q] = useDebounce(words.trim(), 250);
+  const q = useSearchTerm(words);
   const query = usePagedQuery(['gifs', q], '/gifs', { q, limit: 24 }, { placeholderData: keepPreviousData });
   return { words, setWords, query };
 }

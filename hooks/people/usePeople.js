@@ -1,13 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { refresh } from '../../services/QueryService';
 import { useAccount } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
-
-const TYPING_PAUSE_MS = 250;
+import { useSearchTerm } from '../useSearchTerm';
 
 const termOf = (typed) => typed.trim().replace(/^@/, '');
 
@@ -15,7 +13,7 @@ const termOf = (typed) => typed.trim().replace(/^@/, '');
 export function usePeople() {
   const [segment, setSegment] = useState('active');
   const [typed, setTyped] = useState('');
-  const [settled] = useDebounce(termOf(typed), TYPING_PAUSE_MS);
+  const settled = useSearchTerm(termOf(typed));
   const q = termOf(typed) && settled;
   const { approxGeohash } = useAccount().profile;
   const needsArea = !q && segment === 'nearby' && !approxGeohash;

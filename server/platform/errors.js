@@ -24,6 +24,7 @@ export function invalid(fields) {
 export const unauthorized = (message = 'Sign in to continue.') => new Refusal(401, 'unauthorized', message);
 export const forbidden = (message, code = 'forbidden') => new Refusal(403, code, message);
 export const conflict = (code, message, fields) => new Refusal(409, code, message, fields);
+export const alreadyDecided = () => conflict('already_decided', 'This has already been decided.');
 export const unavailable = (message) => new Refusal(503, 'unavailable', message);
 
 /** Takes no detail, so that what is hidden answers exactly like what does not exist. */

@@ -31,8 +31,7 @@ export async function preparePlans(server) {
     return { ...plan, path };
   }
 
-  const joinAll = (...names) => Promise.all(names.map((name) => server.join(name)));
-  return { moderator, place, inHours, draft, hostPlan, joinAll };
+  return { moderator, place, inHours, draft, hostPlan };
 }
 
 export const statusOf = async (member, plan) => (await member.get(plan.path)).myStatus;

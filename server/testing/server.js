@@ -9,7 +9,7 @@ import { plainPhoto } from './pictures.js';
 import { createStorage } from './storage.js';
 
 /** Keeps ticking, from wherever it is set. It never repeats a reading, so rows sort in the order they were made. */
-export function createMovableClock() {
+function createMovableClock() {
   let offset = 0;
   let last = 0;
   return {
@@ -66,6 +66,8 @@ export async function startTestServer({ env, local = true, storage } = {}) {
       }
       return member;
     },
+
+    joinAll: (...names) => Promise.all(names.map((name) => server.join(name))),
 
     async joinAsModerator(name = 'Moderator') {
       const member = await server.join(name, { username: `keeper_${++members}` });

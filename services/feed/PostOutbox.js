@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createOutboxStore, EMPTY_DRAFT, useSendingStore } from '../../stores/feed/feedStores';
+import { waitAfter } from '../../utils/backOff';
 import { api } from '../ApiService';
 import { onBackOnline } from '../ConnectionService';
 import { describeError } from '../ErrorService';
@@ -8,8 +9,7 @@ import { UploadService } from '../media/UploadService';
 import { discardFiles } from './drafts';
 import { addOwnPost } from './postCache';
 
-const FIRST_WAIT_MS = 2000;
-const LONGEST_WAIT_MS = 60_000;
+const WAITS = { firstMs: 2000, longestMs: 60_000 };
 
 export const useOutboxStore = createOutboxStore(({ items }) =>
   Promise.all(items.map(({ draft }) => discardFiles(draft))),
@@ -65,7 +65,7 @@ async function sendNext() {
     failures = 0;
   } catch (error) {
     if (signal.aborted) return;
-    if (error.temporary) wait = Math.min(FIRST_WAIT_MS * 2 ** failures++, LONGEST_WAIT_MS);
+    if (error.temporary) wait = waitAfter(failures++, WAITS);
     else changeItem(item.id, { failure: describeError(error) });
   } finally {
     attempt = null;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -9,13 +8,12 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useMemberSearch } from '../../hooks/moderation/useConsole';
-
-const TYPING_PAUSE_MS = 250;
+import { useSearchTerm } from '../../hooks/useSearchTerm';
 
 export function MemberFinderScreen() {
   const { t } = useTranslation('moderation');
   const [typed, setTyped] = useState('');
-  const [wanted] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const wanted = useSearchTerm(typed);
   const query = useMemberSearch(wanted);
   return (
     <Screen

@@ -9,7 +9,6 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 const moderator = await server.joinAsModerator();
 
 const report = async (member, { id }, targetType = 'post') =>
@@ -20,7 +19,7 @@ const decide = async (target, action) =>
   moderator.post(`/moderation/reports/${(await caseOf(target)).id}/decision`, { action, reason: 'Against the rules.' });
 
 test('a moderator still sees a reported story after it expires, and can decide', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const story = await share(ana, { isStory: true, text: 'Fleeting', mediaIds: [await uploadPhoto(ana)] });
   assert.equal(await report(ben, story), 200);
   server.clock.advance({ hours: 25 });
@@ -45,7 +44,7 @@ test('deleting, editing, narrowing, hiding or blocking does not escape a report'
     (author, _post, reader) => author.put(`/blocks/${reader.id}`),
   ];
   for (const escape of escapes) {
-    const [author, reader] = await join('Author', 'Reader');
+    const [author, reader] = await server.joinAll('Author', 'Reader');
     const post = await share(author, { text: 'Cruel words' });
     await escape(author, post, reader);
     assert.equal(await report(reader, post), 200);
@@ -54,7 +53,7 @@ test('deleting, editing, narrowing, hiding or blocking does not escape a report'
 });
 
 test('a friends-only post stays reportable by those who were friends while it stood', async () => {
-  const [ana, unfriended, blocked, stranger] = await join('Ana', 'Unfriended', 'Blocked', 'Stranger');
+  const [ana, unfriended, blocked, stranger] = await server.joinAll('Ana', 'Unfriended', 'Blocked', 'Stranger');
   await befriend(ana, unfriended);
   await befriend(ana, blocked);
   const during = await share(ana, { audience: 'friends' });
@@ -73,7 +72,7 @@ test('a friends-only post stays reportable by those who were friends while it st
 });
 
 test('what was written after a block, or while hidden, cannot be reported', async () => {
-  const [ana, blocked, other] = await join('Ana', 'Blocked', 'Other');
+  const [ana, blocked, other] = await server.joinAll('Ana', 'Blocked', 'Other');
   const couple = await server.join('Pair', { accountType: 'couple' });
   await ana.put(`/blocks/${blocked.id}`);
   await ana.patch('/me/profile', { hideFromCouples: true });
@@ -85,7 +84,7 @@ test('what was written after a block, or while hidden, cannot be reported', asyn
 });
 
 test('an upheld report removes a comment or a post for everyone', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(ana, { text: 'The post', mediaIds: [await uploadPhoto(ana)] });
   const comment = await commentOn(ben, post, { text: 'The comment' });
   await report(ana, comment, 'comment');
@@ -105,7 +104,7 @@ test('an upheld report removes a comment or a post for everyone', async () => {
 });
 
 test('deleted posts, expired stories and their files are purged after 30 days', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const withPhoto = async (post) => share(ana, { mediaIds: [await uploadPhoto(ana)], ...post });
   const [kept, deleted] = [await withPhoto(), await withPhoto()];
   await withPhoto({ isStory: true });

@@ -9,13 +9,12 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 const moderator = await server.joinAsModerator();
 const beach = { name: 'Long Dune', type: 'beach', description: 'Sand and wind.', lat: 52.5, lng: 13.4 };
 const place = await moderator.post('/places', beach);
 
 test('a post keeps its photos in order, with their descriptions and its place', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const mediaIds = [await uploadPhoto(ana), await uploadPhoto(ana)].reverse();
   const post = await share(ana, { mediaIds, mediaDescriptions: ['Dunes', 'Waves'], placeId: place.id, nudity: true });
 
@@ -31,7 +30,7 @@ test('a post keeps its photos in order, with their descriptions and its place', 
 });
 
 test('retries of a post, even at once, store one and answer alike', async () => {
-  const [ana] = await join('Ana');
+  const [ana] = await server.joinAll('Ana');
   const body = { clientId: 'once', mediaIds: [await uploadPhoto(ana)] };
   const answers = [...(await Promise.all([1, 2, 3, 4].map(() => share(ana, body)))), await share(ana, body)];
   for (const answer of answers) assert.deepEqual(answer, answers[0]);
@@ -39,7 +38,7 @@ test('retries of a post, even at once, store one and answer alike', async () => 
 });
 
 test('a post past a limit is refused, and leaves its uploads usable', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const photos = await Promise.all(Array.from({ length: 11 }, () => uploadPhoto(ana)));
   const clip = (await ana.upload(await plainClip({ seconds: 1 }))).id;
   const refused = [
@@ -64,7 +63,7 @@ test('a post past a limit is refused, and leaves its uploads usable', async () =
 });
 
 test('paging is stable while posts arrive and go', async () => {
-  const [ana] = await join('Ana');
+  const [ana] = await server.joinAll('Ana');
   const ids = [];
   for (let count = 0; count < 6; count++) ids.unshift((await share(ana)).id);
   const first = await ana.get('/feed?limit=3');
@@ -78,7 +77,7 @@ test('paging is stable while posts arrive and go', async () => {
 });
 
 test('the Friends feed is the Everyone feed less the strangers, at every page size', async () => {
-  const [reader, stranger, ...friends] = await join('Reader', 'Stranger', 'Ana', 'Ben', 'Cy', 'Di', 'Ed');
+  const [reader, stranger, ...friends] = await server.joinAll('Reader', 'Stranger', 'Ana', 'Ben', 'Cy', 'Di', 'Ed');
   for (const friend of friends) await befriend(reader, friend);
   const unseen = await share(stranger, { audience: 'friends' });
   await befriend(stranger, friends[0]);
@@ -98,7 +97,7 @@ test('the Friends feed is the Everyone feed less the strangers, at every page si
 });
 
 test('only its author edits or deletes a post', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const post = await share(ana, { mediaIds: [await uploadPhoto(ana)], placeId: place.id });
   const path = `/posts/${post.id}`;
   const changes = { text: 'Better', mediaDescriptions: ['A gull'], placeId: null, allowComments: false };
@@ -117,14 +116,14 @@ test('only its author edits or deletes a post', async () => {
 });
 
 test('an edit cannot empty a post', async () => {
-  const [ana] = await join('Ana');
+  const [ana] = await server.joinAll('Ana');
   const post = await share(ana);
   assert.equal((await ana.try.patch(`/posts/${post.id}`, { text: '' })).status, 400);
   assert.equal((await ana.patch(`/posts/${post.id}`, {})).editedAt, null);
 });
 
 test('a shared plan shows its card only to those who may see the plan', async () => {
-  const [host, friend, outsider] = await join('Host', 'Friend', 'Outsider');
+  const [host, friend, outsider] = await server.joinAll('Host', 'Friend', 'Outsider');
   const at = (hours) => new Date(server.clock.now().getTime() + hours * 3_600_000).toISOString();
   const picnic = { placeId: place.id, title: 'Picnic', description: 'Bring fruit.', startsAt: at(24), endsAt: at(26) };
   const plan = await host.post('/plans', picnic);

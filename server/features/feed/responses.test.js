@@ -7,11 +7,10 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 const noticesOf = async (member) => (await readAll(member, '/notifications')).map(({ kind }) => kind).sort();
 
 test('a member has one reaction to a post, which they can change or take back', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const path = `/posts/${(await share(ana)).id}`;
   await Promise.all([1, 2, 3].map(() => ben.put(`${path}/reaction`, { kind: 'like' })));
   await cy.put(`${path}/reaction`, { kind: 'like' });
@@ -31,7 +30,7 @@ test('a member has one reaction to a post, which they can change or take back', 
 });
 
 test('replies follow their comment, one level deep, across pages', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const post = await share(ana);
   const first = await commentOn(ben, post);
   const second = await commentOn(ben, post);
@@ -47,7 +46,7 @@ test('replies follow their comment, one level deep, across pages', async () => {
 });
 
 test('a retried comment is stored once, even after comments are switched off', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const post = await share(ana);
   const answers = await Promise.all([1, 2, 3].map(() => commentOn(ben, post, { clientId: 'once' })));
   await ana.patch(`/posts/${post.id}`, { allowComments: false });
@@ -59,7 +58,7 @@ test('a retried comment is stored once, even after comments are switched off', a
 });
 
 test('a comment is removed by its writer or the post’s author, and takes its replies with it', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(ana);
   const path = `/posts/${post.id}/comments`;
   const [first, second] = [await commentOn(ben, post), await commentOn(ben, post)];
@@ -73,7 +72,7 @@ test('a comment is removed by its writer or the post’s author, and takes its r
 });
 
 test('each response tells whom it concerns, once, and never the one who made it', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(ana);
   const own = await commentOn(ana, post);
   await commentOn(ben, post, { parentId: own.id });

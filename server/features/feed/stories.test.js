@@ -8,10 +8,9 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 
 test('after 24 hours a story and its media cannot be had by any route, even by its author', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const story = await share(ana, { isStory: true, mediaIds: [await uploadPhoto(ana)] });
   await ben.put(`/posts/${story.id}/reaction`, { kind: 'sun' });
   const [path, { url }] = [`/posts/${story.id}`, story.media[0]];
@@ -32,7 +31,7 @@ test('after 24 hours a story and its media cannot be had by any route, even by i
 });
 
 test('a story stays out of feeds and profiles, and cannot be reposted', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const story = await share(ana, { isStory: true });
   for (const path of ['/feed', '/feed?scope=friends', `/members/${ana.id}/posts`]) {
     assert.deepEqual(await idsIn(ana, path), []);
@@ -42,7 +41,7 @@ test('a story stays out of feeds and profiles, and cannot be reposted', async ()
 });
 
 test('the rail follows audience and scope', async () => {
-  const [reader, friend, stranger] = await join('Reader', 'Friend', 'Stranger');
+  const [reader, friend, stranger] = await server.joinAll('Reader', 'Friend', 'Stranger');
   await befriend(reader, friend);
   const own = await share(reader, { isStory: true });
   const close = await share(friend, { isStory: true, audience: 'friends' });
@@ -53,7 +52,7 @@ test('the rail follows audience and scope', async () => {
 });
 
 test('only its author sees who looked at a story', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const { id } = await share(ana, { isStory: true });
   const asSeenBy = async (member) => (await readAll(member, '/stories')).find((story) => story.id === id);
   assert.equal((await asSeenBy(ben)).seen, false);

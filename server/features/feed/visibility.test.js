@@ -9,7 +9,6 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const join = (...names) => Promise.all(names.map((name) => server.join(name)));
 
 /** Whether each way to a post leads to it: the feed, its author's profile, a device’s check, its id and its files. */
 async function waysTo(member, post) {
@@ -27,7 +26,7 @@ const assertHidden = async (member, post) => assert.ok(!(await waysTo(member, po
 const sharePhoto = async (member, post) => share(member, { mediaIds: [await uploadPhoto(member)], ...post });
 
 test('a third member’s repost does not carry a post across a block', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const ofAna = await share(cy, { repostOfId: (await sharePhoto(ana)).id });
   const ofBen = await share(cy, { repostOfId: (await sharePhoto(ben)).id });
   await assertShown(ben, ofAna);
@@ -40,7 +39,7 @@ test('a third member’s repost does not carry a post across a block', async () 
 });
 
 test('a repost never widens the audience, however far it is passed on', async () => {
-  const [ana, friend, mutual, stranger] = await join('Ana', 'Friend', 'Mutual', 'Stranger');
+  const [ana, friend, mutual, stranger] = await server.joinAll('Ana', 'Friend', 'Mutual', 'Stranger');
   await befriend(ana, friend);
   await befriend(ana, mutual);
   await befriend(friend, stranger);
@@ -56,7 +55,7 @@ test('a repost never widens the audience, however far it is passed on', async ()
 });
 
 test('a repost goes when its original is deleted or reposts are switched off', async () => {
-  const [ana, ben] = await join('Ana', 'Ben');
+  const [ana, ben] = await server.joinAll('Ana', 'Ben');
   const post = await share(ana);
   const repost = await share(ben, { repostOfId: post.id });
   await ana.patch(`/posts/${post.id}`, { allowReposts: false });
@@ -70,7 +69,7 @@ test('a repost goes when its original is deleted or reposts are switched off', a
 });
 
 test('a member can delete their repost and their comment after being blocked', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(ana);
   const repost = await share(ben, { repostOfId: post.id });
   const comment = await commentOn(ben, post);
@@ -84,7 +83,7 @@ test('a member can delete their repost and their comment after being blocked', a
 });
 
 test('to a blocked member a post answers like an unknown id, and nothing is stored', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(ana);
   await ana.put(`/blocks/${ben.id}`);
   const attempts = [
@@ -106,7 +105,7 @@ test('to a blocked member a post answers like an unknown id, and nothing is stor
 });
 
 test('counts equal what the viewer can list', async () => {
-  const [author, ana, ben, cy, di] = await join('Author', 'Ana', 'Ben', 'Cy', 'Di');
+  const [author, ana, ben, cy, di] = await server.joinAll('Author', 'Ana', 'Ben', 'Cy', 'Di');
   const post = await share(author);
   const path = `/posts/${post.id}`;
   const comments = [];
@@ -133,7 +132,7 @@ test('counts equal what the viewer can list', async () => {
 });
 
 test('a blocked member’s comment in a shared thread causes no notification or socket event', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await share(cy);
   const first = await commentOn(ana, post);
   const earlier = await commentOn(cy, post, { parentId: first.id });
@@ -159,7 +158,7 @@ test('a blocked member’s comment in a shared thread causes no notification or 
 test('hide rules cover posts and reposts of them, for that kind of account only', async () => {
   const woman = await server.join('Wren', { accountType: 'single_woman', hideFromCouples: true });
   const couple = await server.join('Pair', { accountType: 'couple' });
-  const [other] = await join('Other');
+  const [other] = await server.joinAll('Other');
   const post = await sharePhoto(woman);
   for (const each of [post, await share(other, { repostOfId: post.id })]) {
     await assertShown(other, each);
@@ -168,7 +167,7 @@ test('hide rules cover posts and reposts of them, for that kind of account only'
 });
 
 test('a reported post and reposts of it disappear for the reporter alone', async () => {
-  const [ana, ben, cy] = await join('Ana', 'Ben', 'Cy');
+  const [ana, ben, cy] = await server.joinAll('Ana', 'Ben', 'Cy');
   const post = await sharePhoto(ana);
   const repost = await share(cy, { repostOfId: post.id });
   await ben.post('/reports', { targetType: 'post', targetId: post.id, reason: 'other' });

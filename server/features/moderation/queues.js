@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MOST_COUNTED } from '../../../rules/moderation.js';
 import { empty, raw, sql } from '../../platform/database/index.js';
-import { conflict } from '../../platform/errors.js';
+import { alreadyDecided } from '../../platform/errors.js';
 import { firstRows, readCursor, timeAndId, toPage } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 
@@ -13,8 +13,6 @@ import { joinViewer } from '../members/visibility.js';
  */
 
 const rankedKey = z.tuple([...timeAndId.def.items, z.boolean()]);
-
-export const alreadyDecided = () => conflict('already_decided', 'This has already been decided.');
 
 const waitingFor = (viewer, { table, waiting }) =>
   sql`from ${raw(table)} item ${joinViewer(viewer.id)} where ${waiting}`;

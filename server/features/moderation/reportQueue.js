@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
 import { empty, sql } from '../../platform/database/index.js';
-import { conflict, found } from '../../platform/errors.js';
+import { alreadyDecided, conflict, found } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { joinViewer } from '../members/visibility.js';
 import { audit } from './audit.js';
 import { snapshotSchema } from './evidence.js';
 import { fileSchema, memberFile, memberName, nameSchema } from './memberFile.js';
 import { takeDownProfile } from './photos.js';
-import { alreadyDecided } from './queues.js';
 import { impose, isSanction } from './sanctions.js';
 import { lockTarget, notAboutViewer, setWithholding } from './targets.js';
 import { tell } from './tell.js';

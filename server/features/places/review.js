@@ -1,5 +1,5 @@
 import { empty, raw, sql } from '../../platform/database/index.js';
-import { conflict, invalid } from '../../platform/errors.js';
+import { alreadyDecided, invalid } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { mediaCard } from '../media/attachments.js';
 import { audit } from '../moderation/audit.js';
@@ -12,8 +12,6 @@ const nameOf = (column) =>
   raw(
     `(select json_build_object('id', id, 'displayName', display_name) from members where id = ${column} and status <> 'deleted')`,
   );
-
-const alreadyDecided = () => conflict('already_decided', 'This has already been decided.');
 
 /** Suggestions and gallery offers that wait for a moderator. */
 export async function pendingPlaceCount({ db }) {

@@ -10,8 +10,8 @@ import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-const { hostPlan, joinAll } = await preparePlans(server);
-const [host, ana, ben, cleo, dev] = await joinAll('Hana', 'Ana', 'Ben', 'Cleo', 'Dev');
+const { hostPlan } = await preparePlans(server);
+const [host, ana, ben, cleo, dev] = await server.joinAll('Hana', 'Ana', 'Ben', 'Cleo', 'Dev');
 
 test('a full plan refuses a join, and its waitlist promotes in order with a notice', async () => {
   const plan = await hostPlan(host, { capacity: 1 });
@@ -31,7 +31,7 @@ test('a full plan refuses a join, and its waitlist promotes in order with a noti
 });
 
 test('of ten who want one seat at once one gets it, and joining twice at once takes one seat', async () => {
-  const crowd = await joinAll(...Array(10).fill('Guest'));
+  const crowd = await server.joinAll(...Array(10).fill('Guest'));
   const plan = await hostPlan(host, { capacity: 1 });
   const answers = await Promise.all(crowd.map((guest) => guest.try.put(`${plan.path}/attendance`)));
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, ...Array(9).fill(409)]);
@@ -75,7 +75,7 @@ test('hosts alone see notes and decide, and a free seat never goes to someone un
 });
 
 test('someone declined may come only if invited, and someone removed never', async () => {
-  const [lead, declined, removed] = await joinAll('Lead', 'Dana', 'Remy');
+  const [lead, declined, removed] = await server.joinAll('Lead', 'Dana', 'Remy');
   const plan = await hostPlan(lead, { needsApproval: true }, [declined, removed]);
   await lead.post(`${plan.path}/attendees/${declined.id}/decline`);
   await lead.post(`${plan.path}/attendees/${removed.id}/approve`);
@@ -152,7 +152,7 @@ function modelPlan({ capacity, needsApproval }) {
 }
 
 test('random joins, leaves, approvals and edits never break capacity or waitlist order', async () => {
-  const guests = await joinAll('Aa', 'Bb', 'Cc', 'Dd', 'Ee', 'Ff');
+  const guests = await server.joinAll('Aa', 'Bb', 'Cc', 'Dd', 'Ee', 'Ff');
   const calls = {
     join: (path, guest) => guest.try.put(`${path}/attendance`),
     wait: (path, guest) => guest.try.put(`${path}/waitlist`),
@@ -190,7 +190,7 @@ test('random joins, leaves, approvals and edits never break capacity or waitlist
 });
 
 test('a client that names JSON but sends no body can join, leave and cancel', async () => {
-  const [host, guest] = await joinAll('Host', 'Guest');
+  const [host, guest] = await server.joinAll('Host', 'Guest');
   const plan = await hostPlan(host);
   const bodiless = [undefined, { 'content-type': 'application/json' }];
   assert.equal((await guest.put(`${plan.path}/attendance`, ...bodiless)).myStatus, 'going');

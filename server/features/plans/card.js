@@ -8,7 +8,7 @@ import { canSeeGuest, canSeeHost, canSeePlan, joinMine, viewerTakesPart } from '
 
 const FACES = raw('3');
 
-export const placeOfPlanSchema = z.object({
+const placeOfPlanSchema = z.object({
   id: z.string(),
   name: z.string(),
   type: z.string(),
@@ -38,8 +38,6 @@ export const planCardSchema = z.object({
 
 /** Null stands for a plan that the viewer may not see. */
 export const sharedPlanSchema = planCardSchema.nullable();
-
-export const planCountsSchema = z.object({ hosted: z.int(), attended: z.int() });
 
 const isoInstant = (column) => raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 

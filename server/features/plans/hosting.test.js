@@ -21,8 +21,8 @@ import { startTestServer } from '../../testing/server.js';
 const server = await startTestServer();
 after(server.stop);
 server.clock.set('2027-03-17T09:00:00Z');
-const { moderator, place, inHours, draft, hostPlan, joinAll } = await preparePlans(server);
-const [host, ana, ben, cleo] = await joinAll('Hana', 'Ana', 'Ben', 'Cleo');
+const { moderator, place, inHours, draft, hostPlan } = await preparePlans(server);
+const [host, ana, ben, cleo] = await server.joinAll('Hana', 'Ana', 'Ben', 'Cleo');
 const BERLIN = 'Europe/Berlin';
 
 test('a reading of the place’s clocks is one instant, even where they skip or repeat', () => {
@@ -151,7 +151,7 @@ test('a co-host must accept, frees their seat, and takes over when the lead leav
 });
 
 test('a host invites friends only, once each, and the invitation shows among their plans', async () => {
-  const [lead, friend] = await joinAll('Lead', 'Zoë');
+  const [lead, friend] = await server.joinAll('Lead', 'Zoë');
   await befriend(lead, friend);
   const plan = await hostPlan(lead);
   assert.equal((await lead.try.put(`${plan.path}/invitations/${ana.id}`)).status, 404);
@@ -165,7 +165,7 @@ test('a host invites friends only, once each, and the invitation shows among the
 
 test('the list filters by the place’s weekend, newcomers and friends, and pages by date', async () => {
   const { id: placeId } = await moderator.post('/places', { ...BERLIN_LAKE, name: 'Second lawn' });
-  const [viewer, friend] = await joinAll('Vera', 'Fritz');
+  const [viewer, friend] = await server.joinAll('Vera', 'Fritz');
   await befriend(viewer, friend);
   const at = (title, startsAt, fields, guests) =>
     hostPlan(
@@ -201,7 +201,7 @@ test('the weekend begins first where clocks are 14 hours ahead', async () => {
 });
 
 test('a card counts every friend who is going, and shows the first three', async () => {
-  const [viewer, ...friends] = await joinAll('Vera', 'One', 'Two', 'Three', 'Four');
+  const [viewer, ...friends] = await server.joinAll('Vera', 'One', 'Two', 'Three', 'Four');
   for (const friend of friends) await befriend(viewer, friend);
   const plan = await hostPlan(host, {}, [ana, ...friends]);
   const { count, faces } = (await viewer.get(plan.path)).friendsGoing;
@@ -236,7 +236,7 @@ test('each reminder is sent once across restarts and servers, and follows a new 
 });
 
 test('afterwards a plan is past, is counted on profiles, and turns a concern into a report', async () => {
-  const [lead, guest, shy] = await joinAll('Lead', 'Gus', 'Shy');
+  const [lead, guest, shy] = await server.joinAll('Lead', 'Gus', 'Shy');
   const plan = await hostPlan(lead, {}, [guest]);
   await shy.put(`${plan.path}/attendance`, { unlisted: true });
   assert.equal((await guest.try.post(`${plan.path}/all-well`)).status, 403);

@@ -11,7 +11,7 @@ import { exportPlans } from './reading.js';
 
 const server = await startTestServer();
 after(server.stop);
-const { moderator, place, inHours, hostPlan, joinAll } = await preparePlans(server);
+const { moderator, place, inHours, hostPlan } = await preparePlans(server);
 const SECRET = 'Behind the blue boathouse';
 
 async function sees(member, plan) {
@@ -28,7 +28,7 @@ async function sees(member, plan) {
 
 test('the meeting point reaches hosts and confirmed attendees only, by any route', async () => {
   const names = ['Host', 'Going', 'Left', 'Removed', 'Waiting', 'Asking', 'Invited', 'Outsider'];
-  const [host, going, left, removed, waiting, asking, invited, outsider] = await joinAll(...names);
+  const [host, going, left, removed, waiting, asking, invited, outsider] = await server.joinAll(...names);
   const others = [left, removed, waiting, asking, invited, outsider, moderator];
   const sockets = await Promise.all(others.map((member) => member.connect()));
   const plan = await hostPlan(host, { capacity: 1, needsApproval: true }, [left, removed, going, waiting, asking]);
@@ -65,7 +65,7 @@ test('the meeting point reaches hosts and confirmed attendees only, by any route
 });
 
 test('the calendar file has the times and a link, and nothing that tells what or where', async () => {
-  const [host] = await joinAll('Hana');
+  const [host] = await server.joinAll('Hana');
   const plan = await hostPlan(host);
   const { headers, body } = await host.try.get(`${plan.path}/calendar.ics`);
   const file = String(body).replaceAll('\r\n ', '');
@@ -76,7 +76,7 @@ test('the calendar file has the times and a link, and nothing that tells what or
 });
 
 test('a plan for friends or verified members, and its shared card, show to nobody else', async () => {
-  const [host, friend, verified] = await joinAll('Hana', 'Fritz', 'Vera');
+  const [host, friend, verified] = await server.joinAll('Hana', 'Fritz', 'Vera');
   await befriend(host, friend);
   await server.db.rows(sql`update members set verified = true where id = ${verified.id}`);
   for (const [audience, insider, outsider] of [
@@ -98,7 +98,7 @@ test('a plan for friends or verified members, and its shared card, show to nobod
 });
 
 test('unlisted, blocked and hidden guests are off the list, while the count stays true', async () => {
-  const [host, viewer, shy, blocker, open] = await joinAll('Hana', 'Vera', 'Shy', 'Bo', 'Olli');
+  const [host, viewer, shy, blocker, open] = await server.joinAll('Hana', 'Vera', 'Shy', 'Bo', 'Olli');
   const hidden = await server.join('Hedy');
   const plan = await hostPlan(host, {}, [blocker, hidden, open]);
   await hidden.patch('/me/profile', { hideFromOthers: true });
@@ -116,7 +116,7 @@ test('unlisted, blocked and hidden guests are off the list, while the count stay
 });
 
 test('a host’s hide rule keeps confirmed guests, drops those still waiting, and hides the plan from the rest', async () => {
-  const [host] = await joinAll('Hana');
+  const [host] = await server.joinAll('Hana');
   const [going, waiting, outsider] = await Promise.all(
     [1, 2, 3].map(() => server.join('Pair', { accountType: 'couple' })),
   );
@@ -134,7 +134,7 @@ test('a host’s hide rule keeps confirmed guests, drops those still waiting, an
 });
 
 test('a block between a host and an attendee ends the attendance, whoever blocks and however they race', async () => {
-  const [host, blocked, blocker, next] = await joinAll('Hana', 'Bo', 'Bea', 'Nia');
+  const [host, blocked, blocker, next] = await server.joinAll('Hana', 'Bo', 'Bea', 'Nia');
   const plan = await hostPlan(host, { capacity: 2 }, [blocked, blocker, next]);
   await host.put(`/blocks/${blocked.id}`);
   await blocker.put(`/blocks/${host.id}`);
@@ -143,14 +143,14 @@ test('a block between a host and an attendee ends the attendance, whoever blocks
   assert.equal((await blocked.try.get(`/conversations/${plan.id}/messages`)).status, 404);
   await report(blocked, 'plan', plan.id);
 
-  for (const racer of await joinAll('Racer', 'Racer', 'Racer', 'Racer')) {
+  for (const racer of await server.joinAll('Racer', 'Racer', 'Racer', 'Racer')) {
     await Promise.all([racer.try.put(`${plan.path}/attendance`), host.put(`/blocks/${racer.id}`)]);
     assert.equal((await host.get(plan.path)).attendeeCount, 1);
   }
 });
 
 test('an attendee hears that someone they blocked is going, unless that would let them track', async () => {
-  const [host] = await joinAll('Hana');
+  const [host] = await server.joinAll('Hana');
   async function isWarned(arrange, order = (pair) => pair) {
     const [me, them] = [await server.join('Me', { accountType: 'couple' }), await server.join('Them')];
     await arrange(me, them);
@@ -174,7 +174,7 @@ test('an attendee hears that someone they blocked is going, unless that would le
 });
 
 test('nobody becomes a co-host over a guest’s block', async () => {
-  const [host, guest, candidate] = await joinAll('Hana', 'Gus', 'Cy');
+  const [host, guest, candidate] = await server.joinAll('Hana', 'Gus', 'Cy');
   const plan = await hostPlan(host, {}, [guest, candidate]);
   await host.put(`${plan.path}/invitations/${candidate.id}`, { role: 'cohost' });
   await guest.put(`/blocks/${candidate.id}`);
@@ -186,7 +186,7 @@ for (const [fate, befall] of [
   ['deleted', (member) => member.delete('/me')],
 ]) {
   test(`a ${fate} member’s plans pass to a co-host or are cancelled, and their seats are freed`, async () => {
-    const [gone, cohost, guest] = await joinAll('Gone', 'Cy', 'Gus');
+    const [gone, cohost, guest] = await server.joinAll('Gone', 'Cy', 'Gus');
     const shared = await hostPlan(gone, {}, [cohost, guest]);
     await makeCohost(gone, shared, cohost);
     const alone = await hostPlan(gone, {}, [guest]);
@@ -203,7 +203,7 @@ for (const [fate, befall] of [
 }
 
 test('a report keeps what an edit replaced, and upholding it takes the plan and its chat away', async () => {
-  const [host, guest, reporter] = await joinAll('Hana', 'Gus', 'Rae');
+  const [host, guest, reporter] = await server.joinAll('Hana', 'Gus', 'Rae');
   const plan = await hostPlan(host, { description: 'Something crude' }, [guest]);
   await host.patch(plan.path, { description: 'Something mild' });
   await report(reporter, 'plan', plan.id);
@@ -240,7 +240,7 @@ test('a lapsed member can list, leave and cancel their plans, and learns nothing
 });
 
 test('the purge removes a deleted host’s plans, and leaves guests their messages', async () => {
-  const [gone, guest] = await joinAll('Gone', 'Gus');
+  const [gone, guest] = await server.joinAll('Gone', 'Gus');
   const plan = await hostPlan(gone, {}, [guest]);
   await say(await guest.connect(), plan.id, 'See you there');
   await gone.delete('/me');
@@ -252,7 +252,7 @@ test('the purge removes a deleted host’s plans, and leaves guests their messag
 });
 
 test('a blocked guest cannot learn a plan’s new time from their export', async () => {
-  const [host, guest] = await joinAll('Host', 'Guest');
+  const [host, guest] = await server.joinAll('Host', 'Guest');
   const plan = await hostPlan(host, {}, [guest]);
   const exportedStart = async () => (await exportPlans(server.context, guest.id)).planAttendance[0].startsAt;
   assert.equal((await exportedStart()).toISOString(), plan.startsAt);
@@ -262,7 +262,7 @@ test('a blocked guest cannot learn a plan’s new time from their export', async
 });
 
 test('a moderator who co-hosts a plan never sees a report about it, even after stepping down', async () => {
-  const [host, guest] = await joinAll('Host', 'Guest');
+  const [host, guest] = await server.joinAll('Host', 'Guest');
   const cohost = await server.joinAsModerator();
   const plan = await hostPlan(host, {}, [guest, cohost]);
   await makeCohost(host, plan, cohost);

@@ -1,8 +1,8 @@
 import { PASSING_REJECTIONS } from '../../../rules/chat.js';
+import { waitAfter } from '../../../utils/backOff.js';
 
 const ACKNOWLEDGEMENT_MS = 15_000;
-const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 60_000;
+const WAITS = { firstMs: 1000, longestMs: 60_000 };
 
 const frameOf = ({ conversationId, clientId, text, mediaId, gif, planId, replyTo, viewOnce, nudity }) => ({
   conversationId,
@@ -49,7 +49,7 @@ export function createOutbox({ socket, uploads, store, newId, onProgress }) {
     attempt.timer = setTimeout(deliver, delay, attempt);
   }
 
-  const backOff = (attempt) => tryAgainIn(attempt, Math.min(FIRST_WAIT_MS * 2 ** attempt.setbacks++, LONGEST_WAIT_MS));
+  const backOff = (attempt) => tryAgainIn(attempt, waitAfter(attempt.setbacks++, WAITS));
 
   function fail(item, { code, message }) {
     amend(item.clientId, { failure: { code, message } });
