@@ -44,7 +44,7 @@ export const cardOfMember = (column, now) =>
 
 // One count for each kind, which needs no sort as `group by` would.
 const reactionTally = sql`
-  select array[${raw(REACTIONS.map((kind) => `count(*) filter (where kind = '${kind}')::int`).join())}] as reaction_counts,
+  select json_build_array(${raw(REACTIONS.map((kind) => `count(*) filter (where kind = '${kind}')`).join())}) as reaction_counts,
     min(kind) filter (where member_id = viewer.id) as my_reaction
   from post_reactions reaction where reaction.post_id = post.id and ${showsMember('reaction.member_id')}`;
 
@@ -77,22 +77,30 @@ export const selectPosts = (viewer, now, source, moreColumns = empty) => sql`
       coalesce(original.plan_id, post.plan_id) as plan_id) holder
   ${joinViewer(viewer.id)} cross join lateral (${reactionTally}) tally`;
 
-const NO_ATTACHMENTS = { media: [], mediaIds: [], place: null, placeId: null, plan: null, planId: null };
+const NO_ATTACHMENTS = { media: [], place: null, plan: null, planId: null };
+
+function attach(content, { media, place, plan, planId }) {
+  content.media = media;
+  content.mediaIds = media.map(({ id }) => id);
+  content.place = place;
+  content.placeId = place?.id ?? null;
+  content.plan = plan;
+  content.planId = planId;
+  return content;
+}
 
 /** Completes a row in place: a page of them is the server's most frequent answer. */
 export function toPost(row) {
-  const { original, media, place, plan, planId } = row;
-  const attachments = { media, mediaIds: media.map(({ id }) => id), place, placeId: place?.id ?? null, plan, planId };
+  const { original } = row;
   row.isStory = row.expiresAt !== null;
   row.reactions = REACTIONS.map((kind, index) => ({ kind, count: row.reactionCounts[index] }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
   row.reactionCount = row.reactions.reduce((total, { count }) => total + count, 0);
-  row.repostOf = original && {
-    ...original,
-    ...attachments,
-    createdAt: new Date(original.createdAt),
-    editedAt: original.editedAt && new Date(original.editedAt),
-  };
-  return Object.assign(row, original ? NO_ATTACHMENTS : attachments);
+  row.repostOf = original && attach(original, row);
+  if (!original) return attach(row, row);
+
+  original.createdAt = new Date(original.createdAt);
+  original.editedAt &&= new Date(original.editedAt);
+  return attach(row, NO_ATTACHMENTS);
 }

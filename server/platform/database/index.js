@@ -1,3 +1,5 @@
+import { compileFunction } from 'node:vm';
+
 import { openEmbedded } from './embedded.js';
 import { openPostgres } from './postgres.js';
 
@@ -10,19 +12,18 @@ export const violates = (error, constraint) => error.code === UNIQUE_VIOLATION &
 const statements = new Map();
 const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
+/** Compiles an object literal: a wide row built key by key, or by spreading, is several times slower to use. */
+function rowMaker(fields) {
+  const entries = fields.map(({ name }, column) => `${JSON.stringify(camelCase(name))}: cells[${column}]`);
+  return compileFunction(`return {${entries}}`, ['cells']);
+}
+
 async function run(client, { text, values }) {
   let statement = statements.get(text);
   if (!statement) statements.set(text, (statement = { name: `s${statements.size}` }));
 
   const { rows, fields } = await client.query({ name: statement.name, text, values, rowMode: 'array' });
-  const keys = (statement.keys ??= fields.map((field) => camelCase(field.name)));
-  // Copies of one object share its shape, where a wide row built key by key would become a slow dictionary.
-  const blank = (statement.blank ??= Object.fromEntries(keys.map((key) => [key, null])));
-  return rows.map((cells) => {
-    const row = { ...blank };
-    for (let column = 0; column < keys.length; column++) row[keys[column]] = cells[column];
-    return row;
-  });
+  return rows.map((statement.toRow ??= rowMaker(fields)));
 }
 
 function queriesOver(borrow) {
