@@ -52,7 +52,8 @@ export const SessionService = {
 
   async begin(token) {
     const account = await api.get('/me', {}, { token });
-    if ((await AsyncStorage.getItem(OWNER_KEY)) !== account.id) await wipeAccountStores();
+    // A token that was lost, as by a keystore, leaves all the rest of its account behind.
+    if ((await AsyncStorage.getItem(OWNER_KEY)) !== account.id) await SessionService.forget();
     await AsyncStorage.setItem(OWNER_KEY, account.id);
     await tokenVault.save(token);
     storeAccount(account);
