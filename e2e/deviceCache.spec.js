@@ -1,5 +1,7 @@
 import { share } from '../server/testing/feed.js';
-import { button, expect, test, text } from './support/fixtures.js';
+import { button, expect, openTab, test, text } from './support/fixtures.js';
+import { signInAs } from './support/joining.js';
+import { holdRequests } from './support/states.js';
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 const cutOffServer = (page) =>
@@ -27,6 +29,38 @@ test('posts of someone who blocks the viewer leave a loaded feed and the device,
   await page.clock.runFor(30_000);
   await expect(page.getByRole('article').filter({ visible: true })).toHaveText([/Stays/]);
   await expect.poll(() => stored(page)).not.toContain('Gone');
+});
+
+test('a post that is open on its own page goes too', async ({ server, openApp }) => {
+  const [ana, ben] = [await server.join('Ana'), await server.join('Ben')];
+  const post = await share(ben, { text: 'Gone by a block' });
+  const page = await openApp(ana, `posts/${post.id}`);
+  await page.clock.install();
+  await page.reload();
+  await expect(text(page, post.text)).toBeVisible();
+
+  await ben.put(`/blocks/${ana.id}`);
+  await page.clock.runFor(30_000);
+  await expect(text(page, post.text)).toHaveCount(0);
+});
+
+test('after a device loses its token, the next member sees nothing that the last had loaded', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben] = [await server.join('Ana'), await server.join('Ben')];
+  const post = await share(ana, { text: 'For friends only', audience: 'friends' });
+  const page = await openApp(ana, 'feed');
+  await expect.poll(() => stored(page)).toContain(post.text);
+  await page.evaluate(() => localStorage.removeItem('community.token.v1'));
+  await page.reload();
+
+  await holdRequests(page, /^\/feed/);
+  await signInAs(page, server, ben.email);
+  await openTab(page, 'Feed');
+  await expect(button(page, 'Write a post')).toBeVisible();
+  await expect(text(page, post.text)).toHaveCount(0);
+  await expect.poll(() => stored(page)).not.toContain(post.text);
 });
 
 test('with no server, Places shows its saved copy under the Offline bar, and a purchase says it needs a connection', async ({

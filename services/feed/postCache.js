@@ -9,8 +9,9 @@ export const mapItems = (data, change) =>
 export const refetchOvertaken = (queryKey) => queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 
 export function heldPostIds() {
-  const pages = queryClient.getQueriesData({ queryKey: ['feed'] }).flatMap(([, data]) => data?.pages ?? []);
-  return [...new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)))];
+  const postsIn = (data) => data?.pages?.flatMap(({ items }) => items) ?? data ?? [];
+  const posts = queryClient.getQueriesData({ queryKey: ['feed'] }).flatMap(([, data]) => postsIn(data));
+  return [...new Set(posts.map(({ id }) => id))];
 }
 
 /** Changes every cached copy of a post. */
@@ -21,7 +22,7 @@ export function changePost(postId, change) {
   );
 }
 
-/** Takes a post, and the reposts of it, out of every list. */
+/** Takes a post, and the reposts of it, out of every list and off their own pages. */
 export function dropPost(postId) {
   const stays = ({ id, repostOfId }) => id !== postId && repostOfId !== postId;
   for (const noun of ['feed', 'stories']) {
@@ -29,7 +30,7 @@ export function dropPost(postId) {
       mapItems(data, (posts) => posts.filter(stays)),
     );
   }
-  queryClient.invalidateQueries({ queryKey: ['feed', 'post'] });
+  queryClient.resetQueries({ queryKey: ['feed', 'post'], predicate: ({ state }) => state.data && !stays(state.data) });
 }
 
 /** Puts the member's own new post at the top of the lists that it belongs in. */

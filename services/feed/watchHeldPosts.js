@@ -17,7 +17,7 @@ async function dropVanishedPosts() {
 }
 
 /**
- * Takes posts that the member may no longer see out of the lists on the device, without reloading those.
+ * Takes posts that the member may no longer see off the device, without reloading the lists that hold them.
  * It goes by a timer and not by an event, so that a block looks just like a deletion or a hidden profile.
  */
 export function watchHeldPosts() {
