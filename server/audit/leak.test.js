@@ -153,6 +153,12 @@ test('the same walk as her friend finds everything, so the refusals above mean s
   assert.doesNotMatch(all, PRIVATE);
 });
 
+test('no answer tells a member who has blocked them, not even by an id', async () => {
+  const [avoided, blocker] = [await server.join('Avoided'), await server.join('Wary')];
+  await blocker.put(`/blocks/${avoided.id}`);
+  assert.deepEqual(leaks(await everythingSeenBy(avoided), new RegExp(`${blocker.id}|blocked_?with`, 'i'), []), []);
+});
+
 test('the routes that change a viewer’s standing give nothing of hers either', async () => {
   for (const { name, paths, inputs, call } of routes.filter(({ changesStanding }) => changesStanding)) {
     const viewer = await server.join('Passer-by', { accountType: 'couple' });
