@@ -8,9 +8,8 @@ import { Stack } from './Stack';
 
 const topWithin = (frame, view) => new Promise((resolve) => view.measureLayout(frame, (_left, top) => resolve(top)));
 
-/** The scrolling body of a long form. When the form is refused, it brings the first fault into view. */
-export function FormBody({ form, children }) {
-  const { submitCount } = useFormState({ control: form.control });
+/** The scrolling body of a long form. As `submitCount` rises, it brings the first fault into view. */
+export function CheckedBody({ submitCount, children }) {
   const [faulty] = useState(() => new Set());
   const scroller = useRef(null);
   const content = useRef(null);
@@ -29,4 +28,10 @@ export function FormBody({ form, children }) {
       </Stack>
     </ScrollBody>
   );
+}
+
+/** A `CheckedBody` for a form from `useSchemaForm`. */
+export function FormBody({ form, children }) {
+  const { submitCount } = useFormState({ control: form.control });
+  return <CheckedBody submitCount={submitCount}>{children}</CheckedBody>;
 }

@@ -125,6 +125,8 @@ test('a message can be answered, reacted to, copied, deleted and reported, and a
   await choose(benPage, 'A slip of the thumb', 'Delete for everyone');
   await button(benPage, 'Delete').click();
   await expect(bubble(page, 'Message deleted')).toBeVisible();
+  await expect(text(benPage, 'Message deleted')).toBeVisible();
+  await expect(bubble(benPage, 'Message deleted')).toHaveCount(0);
   await expect(text(page, 'A slip of the thumb')).toHaveCount(0);
 
   await choose(page, 'Something rude', 'Report');

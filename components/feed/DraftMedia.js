@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius } from '../../constants/theme';
 import { DESCRIPTION_MAX } from '../../rules/posts';
@@ -32,9 +32,7 @@ export function DraftMedia({ media, error, onChange, onRemove }) {
     const tooLong = countCharacters(item.description) > DESCRIPTION_MAX;
     return (
       <Row key={item.key ?? item.id} gap="md" style={styles.row}>
-        <View>
-          <Thumb item={item} />
-        </View>
+        <Thumb item={item} />
         <Stack grow gap="none">
           <TextField
             label={t('composer.describe', { name })}

@@ -1,3 +1,6 @@
+export const LONG = 'Wolfeschlegelsteinhausenberger';
+export const RIGHT_TO_LEFT = 'عبد الرحمن بن محمد الخوارزمي';
+
 /**
  * Each of these takes over the API calls whose path matches `paths`, a regular expression, and gives back a function
  * that lets calls through again.

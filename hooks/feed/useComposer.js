@@ -32,15 +32,15 @@ function faultsOf(draft) {
 
 /** Faults show from the first attempt to send. `check` says whether there are none. */
 function useFaults(draft) {
-  const [tried, setTried] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const faults = faultsOf(draft);
   function check() {
-    setTried(true);
+    setSubmitCount(submitCount + 1);
     const [first] = Object.keys(faults);
     if (first) showToast(first === 'consent' ? faults.consent : t('checkFields'));
     return !first;
   }
-  return { faults: tried ? faults : {}, check };
+  return { faults: submitCount > 0 ? faults : {}, submitCount, check };
 }
 
 async function discard() {
@@ -51,7 +51,7 @@ async function discard() {
 /** The one draft, which outlives the screen. The params say what the member came to share. */
 export function useComposer({ placeId, planId, isStory }) {
   const draft = useDraftStore((state) => state.draft);
-  const { faults, check } = useFaults(draft);
+  const { faults, submitCount, check } = useFaults(draft);
   const pick = useMediaPicker();
   const place = usePlaceIndex().places?.find(({ id }) => id === placeId);
   const { data: plan } = useQuery({
@@ -82,6 +82,7 @@ export function useComposer({ placeId, planId, isStory }) {
     draft,
     plan,
     faults,
+    submitCount,
     discard,
     addMedia,
     change: changeDraft,
@@ -102,7 +103,7 @@ export function usePostEditor(post) {
   const [changes, setChanges] = useState({});
   const [status, setStatus] = useState('editing');
   const draft = { ...post, consent: true, ...changes };
-  const { faults, check } = useFaults(draft);
+  const { faults, submitCount, check } = useFaults(draft);
 
   async function send() {
     if (!check()) return;
@@ -121,6 +122,7 @@ export function usePostEditor(post) {
   return {
     draft,
     faults,
+    submitCount,
     status,
     send,
     change: (more) => setChanges((earlier) => ({ ...earlier, ...more })),

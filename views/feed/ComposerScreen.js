@@ -6,10 +6,10 @@ import { Chip } from '../../components/Chips';
 import { DraftMedia } from '../../components/feed/DraftMedia';
 import { PostOptions } from '../../components/feed/PostOptions';
 import { Field } from '../../components/Field';
+import { CheckedBody } from '../../components/FormBody';
 import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { Row } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
@@ -18,7 +18,7 @@ import { POST_MAX } from '../../rules/posts';
 
 export function ComposerScreen({ navigation, route }) {
   const { t } = useTranslation('feed');
-  const { draft, plan, faults, hasRoom, change, addMedia, removeMedia, discard, send } = useComposer(
+  const { draft, plan, faults, submitCount, hasRoom, change, addMedia, removeMedia, discard, send } = useComposer(
     route.params ?? {},
   );
   const hasMedia = draft.media.length > 0;
@@ -32,7 +32,7 @@ export function ComposerScreen({ navigation, route }) {
       title={t(draft.isStory ? 'composer.storyTitle' : 'composer.title')}
       actions={<Button small label={t('composer.share')} onPress={share} />}
     >
-      <ScrollBody>
+      <CheckedBody submitCount={submitCount}>
         <Card>
           <TextField
             multiline
@@ -94,7 +94,7 @@ export function ComposerScreen({ navigation, route }) {
         {(draft.text !== '' || hasMedia) && (
           <Button small kind="quiet" icon="trash-outline" label={t('composer.discard')} onPress={discard} />
         )}
-      </ScrollBody>
+      </CheckedBody>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DraftMedia } from '../../components/feed/DraftMedia';
 import { PostOptions } from '../../components/feed/PostOptions';
+import { CheckedBody } from '../../components/FormBody';
 import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -17,7 +18,7 @@ import { POST_MAX } from '../../rules/posts';
 
 function Editor({ post }) {
   const { t } = useTranslation('feed');
-  const { draft, faults, status, unsaved, change, send } = usePostEditor(post);
+  const { draft, faults, submitCount, status, unsaved, change, send } = usePostEditor(post);
   const leave = useEffectEvent(useGoBack());
   useLeaveGuard(unsaved);
   useEffect(() => {
@@ -29,7 +30,7 @@ function Editor({ post }) {
       title={t('composer.editTitle')}
       actions={<Button small label={t('save')} busy={status !== 'editing'} onPress={send} />}
     >
-      <ScrollBody>
+      <CheckedBody submitCount={submitCount}>
         <Card>
           <TextField
             multiline
@@ -42,7 +43,7 @@ function Editor({ post }) {
           <DraftMedia media={draft.media} error={faults.mediaDescriptions} onChange={(media) => change({ media })} />
         </Card>
         <PostOptions draft={draft} change={change} />
-      </ScrollBody>
+      </CheckedBody>
     </Screen>
   );
 }

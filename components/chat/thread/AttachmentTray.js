@@ -6,7 +6,7 @@ import { AppText } from '../../AppText';
 import { Chip } from '../../Chips';
 import { LocalPreview } from '../../media/LocalPreview';
 import { RoundButton } from '../../RoundButton';
-import { Row } from '../../Stack';
+import { Row, Stack } from '../../Stack';
 
 /** The pictures about to be sent, and how they are marked. */
 export function AttachmentTray({ composer: { tray, inCommunity, mark, detach } }) {
@@ -19,23 +19,30 @@ export function AttachmentTray({ composer: { tray, inCommunity, mark, detach } }
 
   return (
     <>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.files}>
-        {tray.files.map((file, index) => (
-          <View key={file.uri}>
-            <LocalPreview local={file} style={styles.preview} />
-            <RoundButton
-              kind="onPhoto"
-              icon="close"
-              label={t('composer.removeAttachment', { number: index + 1 })}
-              onPress={() => detach(file)}
-              style={styles.remove}
-            />
-          </View>
-        ))}
-      </ScrollView>
       <Row wrap>
-        <Chip icon="eye-off-outline" {...toggle('nudity')} />
-        {inCommunity && <Chip icon="timer-outline" {...toggle('viewOnce')} />}
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.files}
+        >
+          {tray.files.map((file, index) => (
+            <View key={file.uri}>
+              <LocalPreview local={file} style={styles.preview} />
+              <RoundButton
+                kind="onPhoto"
+                icon="close"
+                label={t('composer.removeAttachment', { number: index + 1 })}
+                onPress={() => detach(file)}
+                style={styles.remove}
+              />
+            </View>
+          ))}
+        </ScrollView>
+        <Stack gap="xs">
+          <Chip icon="eye-off-outline" {...toggle('nudity')} />
+          {inCommunity && <Chip icon="timer-outline" {...toggle('viewOnce')} />}
+        </Stack>
       </Row>
       <AppText variant="caption" tone="faint">
         {t('composer.consent')}
@@ -45,6 +52,8 @@ export function AttachmentTray({ composer: { tray, inCommunity, mark, detach } }
 }
 
 const styles = StyleSheet.create({
+  // The marks go beside the pictures, so that the input stays above the keyboard on a small phone.
+  strip: { flexGrow: 1, flexBasis: 104 },
   files: { gap: space.sm },
   preview: { width: 104, height: 88, overflow: 'hidden', borderRadius: radius.md },
   remove: { position: 'absolute', top: 0, right: 0 },

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { radius, size, space } from '../../../constants/theme';
 import { themedStyles } from '../../../hooks/useTheme';
@@ -10,7 +11,7 @@ import { Touchable } from '../../Touchable';
 import { Quote } from './Quote';
 import { Stamp } from './Stamp';
 
-/** A message's words. Pressing it opens what can be done with it. */
+/** A message's words. With `onMenu`, pressing it opens what can be done with it. */
 export function Bubble({ row: { message, mine, status, startsRun }, onMenu }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
@@ -25,11 +26,10 @@ export function Bubble({ row: { message, mine, status, startsRun }, onMenu }) {
     message.id && formatTime(message.createdAt),
     status && !deleted && t(`message.status.${status}`),
   ];
+  const Frame = onMenu ? Touchable : View;
   return (
-    <Touchable
-      label={spoken.filter(Boolean).join(', ')}
-      onPress={onMenu}
-      onLongPress={onMenu}
+    <Frame
+      {...(onMenu && { label: spoken.filter(Boolean).join(', '), onPress: onMenu, onLongPress: onMenu })}
       style={[styles.bubble, filled && styles.filled, startsRun && (mine ? styles.firstMine : styles.firstTheirs)]}
     >
       {replyTo && <Quote quote={replyTo} style={styles.quote} />}
@@ -39,7 +39,7 @@ export function Bubble({ row: { message, mine, status, startsRun }, onMenu }) {
         </AppText>
         <Stamp message={message} status={deleted ? null : status} tone={filled ? 'onAccent' : 'faint'} />
       </Row>
-    </Touchable>
+    </Frame>
   );
 }
 

@@ -76,7 +76,7 @@ export const MessageRow = memo(function MessageRow({ row, named, onMenu }) {
   const attached = hasAttachment(message);
   const showsSender = named && !mine && startsRun;
   // A deleted message can still be reported by those it reached.
-  const openMenu = () => !(mine && message.deleted) && onMenu(row.key);
+  const openMenu = mine && message.deleted ? undefined : () => onMenu(row.key);
 
   return (
     <View testID="message" style={styles.row}>

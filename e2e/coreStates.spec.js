@@ -1,0 +1,136 @@
+import { askToChat, befriend, openChat } from '../server/testing/chat.js';
+import { commentOn, share } from '../server/testing/feed.js';
+import { preparePlans } from '../server/testing/plans.js';
+import { sendAs } from './support/chat.js';
+import { button, expect, field, test, text } from './support/fixtures.js';
+import { inspect } from './support/inspect.js';
+import { failRequests, holdRequests, LONG, RIGHT_TO_LEFT } from './support/states.js';
+
+const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
+
+test('feed, chat and plan screens wait, say that they failed, and fill on Retry', async ({ server, openApp }) => {
+  const { hostPlan, joinAll } = await preparePlans(server);
+  const [ann, ben, cleo] = await joinAll('Ann', 'Ben', 'Cleo');
+  await befriend(ben, ann);
+  await askToChat(cleo, ann, 'May I ask something?');
+  const chatId = await openChat(ben, ann, 'Hello there');
+  const post = await share(ben, { text: 'A calm evening' });
+  await commentOn(cleo, post, { text: 'How lovely' });
+  const plan = await hostPlan(ben, {}, [cleo]);
+  const ownPlan = await hostPlan(ann, { title: 'Evening walk' });
+  // The address, the call that it waits for, and words that show once that has come.
+  const screens = [
+    [`posts/${post.id}`, /^\/posts\/[^/]+$/, 'A calm evening'],
+    [`posts/${post.id}`, /\/comments$/, 'How lovely'],
+    ['feed', /^\/feed$/, 'A calm evening'],
+    [`chats/${chatId}`, /^\/conversations\/[\w-]{36}/, 'Hello there'],
+    ['chats?segment=requests', /^\/requests$/, 'May I ask something?'],
+    ['chats', /^\/conversations$/, 'Community group'],
+    ['friends', /^\/friends$/, 'Ben'],
+    ['plans', /^\/plans$/, plan.title],
+    [`plans/${plan.id}`, /^\/plans\/[^/]+$/, plan.description],
+    [`plans/${plan.id}`, /\/attendees$/, 'Cleo'],
+    ['my-plans', /^\/me\/commitments$/, ownPlan.title],
+  ];
+
+  const page = await openApp(ann, 'settings');
+  for (const [path, calls, words] of screens) {
+    await test.step(`${path} without ${calls}`, async () => {
+      const recover = await failRequests(page, calls);
+      const release = await holdRequests(page, calls);
+      await page.goto(`${server.url}/app/${path}`);
+      await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+      release();
+      await expect(text(page, 'This did not load')).toBeVisible();
+      await recover();
+      await button(page, 'Retry').click();
+      await expect(text(page, words).first()).toBeVisible();
+    });
+  }
+
+  const recover = await failRequests(page, /^\/stories$/);
+  await page.goto(`${server.url}/app/feed`);
+  await expect(button(page, /^Stories did not load/)).toBeVisible();
+  await recover();
+  await button(page, /^Stories did not load/).click();
+  await expect(text(page, 'No stories just now')).toBeVisible();
+});
+
+test('each empty list offers a newcomer a next step that leads somewhere', async ({ server, openApp }) => {
+  const page = await openApp(await server.join(), 'settings');
+  // The address, its segment, what it says, what it offers, and words on the screen that this leads to.
+  const lists = [
+    ['feed', 'Everyone', 'Nobody has posted yet', 'Say hello', 'New post'],
+    ['feed', 'Friends', 'Posts by you and your friends', 'Find friends', 'It is quiet here'],
+    ['chats', 'Messages', 'No private chats yet', 'Find people', 'It is quiet here'],
+    ['chats', 'Requests', 'No requests', 'Find people', 'It is quiet here'],
+    ['chats', 'Sent', 'Nothing waiting', 'Find people', 'It is quiet here'],
+    ['friends', null, 'No friends yet', 'Find people', 'It is quiet here'],
+    ['plans', 'Upcoming', 'No plans yet', 'Host a plan', 'New Sun Plan'],
+    ['plans', 'Mine', 'Nothing planned', 'See upcoming plans', 'No plans yet'],
+    ['plans', 'Past', 'No past plans', 'See upcoming plans', 'No plans yet'],
+  ];
+
+  for (const [path, segment, words, offer, arrival] of lists) {
+    await test.step(words, async () => {
+      await page.goto(`${server.url}/app/${path}`);
+      if (segment) await tab(page, segment).click();
+      await expect(text(page, words)).toBeVisible();
+      await button(page, offer).first().click();
+      await expect(text(page, arrival)).toBeVisible();
+    });
+  }
+
+  await page.goto(`${server.url}/app/chats/community`);
+  await expect(text(page, 'Nobody has written yet')).toBeVisible();
+  await field(page, 'Message').fill('Hello, all');
+  await button(page, 'Send').click();
+  await expect(text(page, 'Nobody has written yet')).toBeHidden();
+});
+
+test('long and right-to-left words fit posts, chats and plans at every size', async ({ server, openApp }) => {
+  test.slow();
+  const { hostPlan } = await preparePlans(server);
+  const [long, arabic] = [await server.join(LONG), await server.join(RIGHT_TO_LEFT, { username: 'rahman' })];
+  const asker = await server.join(LONG);
+  const words = `${RIGHT_TO_LEFT} ${LONG.repeat(3)}`;
+  const details = { title: `${LONG} ${LONG}`, description: words, meetingPoint: words, bring: words };
+  const plan = await hostPlan(long, { ...details, needsApproval: true, newcomerFriendly: true }, [arabic, asker]);
+  await long.post(`${plan.path}/attendees/${arabic.id}/approve`);
+  await befriend(arabic, long);
+  await askToChat(asker, long, words);
+  const chatId = await openChat(arabic, long, words);
+  await sendAs(long, chatId, { planId: plan.id });
+  const post = await share(arabic, { text: words, planId: plan.id });
+  await commentOn(asker, post, { text: words, parentId: (await commentOn(long, post)).id });
+  await share(asker, { repostOfId: post.id });
+  const screens = [
+    ['feed', 'feed', 'Reposted'],
+    ['post', `posts/${post.id}`, 'Lovely'],
+    ['requests', 'chats?segment=requests', 'Member since'],
+    ['conversation', `chats/${chatId}`, 'Hosting'],
+    ['friends', 'friends', RIGHT_TO_LEFT],
+    ['plan', `plans/${plan.id}`, 'people in all'],
+  ];
+
+  const page = await openApp(long, 'settings');
+  for (const [name, path, shown] of screens) {
+    await page.goto(`${server.url}/app/${path}`);
+    await expect(text(page, shown).first()).toBeVisible();
+    await inspect(page, `long-${name}`, { everySize: true });
+  }
+});
+
+test('on a small phone, a refused post or plan scrolls to what is missing', async ({ server, openApp }) => {
+  const page = await openApp(await server.join(), 'plans', { viewport: { width: 320, height: 400 } });
+  await button(page, 'Host a plan').last().click();
+  await button(page, /^More options/).click();
+  await button(page, 'Create plan').click();
+  await expect(text(page, 'Choose a place.')).toBeInViewport();
+
+  await page.goto(`${server.url}/app/feed`);
+  await button(page, 'Write a post').click();
+  await page.getByRole('switch', { name: 'Allow reposts' }).click();
+  await button(page, 'Share').click();
+  await expect(field(page, 'Your words')).toBeInViewport();
+});
