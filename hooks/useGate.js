@@ -32,5 +32,5 @@ export function useGate() {
     return () => stops.forEach((stop) => stop());
   }, [gate]);
 
-  return { gate: gate || null, account };
+  return { ready, gate: gate || null, account };
 }

@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { CentredScreen } from '../components/CentredScreen';
 import { NoticeOverlay } from '../components/chat/NoticeOverlay';
 import { QueryStatus } from '../components/QueryStatus';
+import { Screen } from '../components/Screen';
 import { useGate } from '../hooks/useGate';
 import { useServerFacts } from '../hooks/useServerFacts';
 import { useTheme } from '../hooks/useTheme';
@@ -15,10 +16,12 @@ import { routesAt } from './routes';
 const Pages = createNativeStackNavigator();
 
 export function AppNavigator() {
-  const { gate, account } = useGate();
+  const { ready, gate, account } = useGate();
   const { dark } = useTheme();
   const neutralName = useServerFacts().data?.name ?? Constants.expoConfig?.name;
 
+  // Reading the device takes less time than drawing a spinner would.
+  if (!ready) return <Screen />;
   if (!gate) {
     return (
       <CentredScreen>
