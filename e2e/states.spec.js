@@ -2,10 +2,7 @@ import { report, sanction } from '../server/testing/moderation.js';
 import { button, expect, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 import { layoutFaults } from './support/layout.js';
-import { dropRequests, failRequests, holdRequests } from './support/states.js';
-
-const LONG = 'Wolfeschlegelsteinhausenberger';
-const RIGHT_TO_LEFT = 'عبد الرحمن بن محمد الخوارزمي';
+import { dropRequests, failRequests, holdRequests, LONG, RIGHT_TO_LEFT } from './support/states.js';
 
 const nameOf = (path) => path.replace(/\/[\w-]{36}/, '-one').replaceAll('/', '-');
 
