@@ -9,8 +9,8 @@ import { failRequests, holdRequests, LONG, RIGHT_TO_LEFT } from './support/state
 const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 
 test('feed, chat and plan screens wait, say that they failed, and fill on Retry', async ({ server, openApp }) => {
-  const { hostPlan, joinAll } = await preparePlans(server);
-  const [ann, ben, cleo] = await joinAll('Ann', 'Ben', 'Cleo');
+  const { hostPlan } = await preparePlans(server);
+  const [ann, ben, cleo] = await server.joinAll('Ann', 'Ben', 'Cleo');
   await befriend(ben, ann);
   await askToChat(cleo, ann, 'May I ask something?');
   const chatId = await openChat(ben, ann, 'Hello there');

@@ -11,10 +11,11 @@ const planCard = (page, title) => page.getByRole('link', { name: new RegExp(`^${
 const MEETING_POINT = 'Behind the blue boathouse';
 
 test('acceptance check 9: with capacity 2 and 2 attendees, Join is disabled and shows "Full"', async ({
+  server,
   plans,
   openApp,
 }) => {
-  const [host, ana, ben, third] = await plans.joinAll('Hana', 'Ana', 'Ben', 'Theo');
+  const [host, ana, ben, third] = await server.joinAll('Hana', 'Ana', 'Ben', 'Theo');
   const plan = await plans.hostPlan(host, { capacity: 2 }, [ana, ben]);
   const page = await openApp(third, 'plans');
   await planCard(page, plan.title).click();
@@ -26,11 +27,12 @@ test('acceptance check 9: with capacity 2 and 2 attendees, Join is disabled and 
 });
 
 test('a plan is created, asked for, approved, waited for, chatted about, changed and cancelled', async ({
+  server,
   plans,
   openApp,
 }) => {
   test.slow();
-  const [host, ana, ben] = await plans.joinAll('Hana', 'Ana', 'Ben');
+  const [host, ana, ben] = await server.joinAll('Hana', 'Ana', 'Ben');
   const year = new Date().getFullYear() + 1;
   const hosts = await openApp(host, 'plans', { timezoneId: 'America/New_York' });
   await button(hosts, 'Host a plan').first().click();
@@ -103,10 +105,11 @@ test('a plan is created, asked for, approved, waited for, chatted about, changed
 });
 
 test('one’s own plan and its meeting point can be read with no server, and joining says it needs one', async ({
+  server,
   plans,
   openApp,
 }) => {
-  const [host, ana] = await plans.joinAll('Hana', 'Ana');
+  const [host, ana] = await server.joinAll('Hana', 'Ana');
   const own = await plans.hostPlan(host, { meetingPoint: MEETING_POINT }, [ana]);
   const other = await plans.hostPlan(host, { title: 'Evening walk' });
   const page = await openApp(ana, `plans/${other.id}`);
@@ -130,8 +133,8 @@ test('one’s own plan and its meeting point can be read with no server, and joi
   await inspect(page, 'plan-offline');
 });
 
-test('the list filters, and sorts by a distance worked out on the device', async ({ plans, openApp }) => {
-  const [host, viewer, friend] = await plans.joinAll('Wilhelmina Featherstonehaugh', 'Vera', 'Fritz');
+test('the list filters, and sorts by a distance worked out on the device', async ({ server, plans, openApp }) => {
+  const [host, viewer, friend] = await server.joinAll('Wilhelmina Featherstonehaugh', 'Vera', 'Fritz');
   await befriend(viewer, friend);
   const far = await plans.moderator.post('/places', {
     ...BERLIN_LAKE,
@@ -162,10 +165,11 @@ test('the list filters, and sorts by a distance worked out on the device', async
 });
 
 test('a host invites, adds a co-host, repeats, and takes the plan to a calendar and to someone at home', async ({
+  server,
   plans,
   openApp,
 }) => {
-  const [host, friend] = await plans.joinAll('Hana', 'Fritz');
+  const [host, friend] = await server.joinAll('Hana', 'Fritz');
   await befriend(host, friend);
   const plan = await plans.hostPlan(host, { meetingPoint: MEETING_POINT });
   const page = await openApp(host, `plans/${plan.id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -200,7 +204,7 @@ test('a host invites, adds a co-host, repeats, and takes the plan to a calendar 
 });
 
 test('afterwards a guest can befriend those who went and raise a concern', async ({ server, plans, openApp }) => {
-  const [host, ana] = await plans.joinAll('Hana', 'Ana');
+  const [host, ana] = await server.joinAll('Hana', 'Ana');
   server.clock.advance({ days: -5 });
   const plan = await plans.hostPlan(host, {}, [ana]);
   server.clock.set(new Date());
