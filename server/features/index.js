@@ -24,7 +24,6 @@ export const features = [
   profile,
   membership,
   blocks,
-  // First to hear of a block, so that it takes the lock on the pair before anything else is locked.
   requests,
   people,
   notifications,

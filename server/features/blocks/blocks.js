@@ -4,8 +4,8 @@ import { invalid } from '../../platform/errors.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { haveAgreed } from '../members/agreements.js';
 import { canSee, isTakingPart } from '../members/visibility.js';
+import { lockPair } from '../requests/pair.js';
 
-// A repeat changes nothing but locks the row, so that an unblock cannot come between the list and the block.
 const addToBlockList = ({ db }, blockerId, blockedId, now) =>
   db.rows(sql`
     insert into block_list (blocker_id, blocked_id, display_name, username, created_at)
@@ -13,12 +13,13 @@ const addToBlockList = ({ db }, blockerId, blockedId, now) =>
     from members viewer left join members member on member.id = ${blockedId}
       and ${isTakingPart('viewer', now)} and ${canSee('member', { agreed: haveAgreed('member') })}
     where viewer.id = ${blockerId}
-    on conflict (blocker_id, blocked_id) do update set created_at = block_list.created_at`);
+    on conflict do nothing`);
 
 /** Answers alike whether or not the member exists or can be seen, so that it tells nothing and always works. */
 export function block(context, blockerId, blockedId) {
   if (blockerId === blockedId) throw invalid({ memberId: 'You cannot block yourself.' });
   return context.transaction(async (context) => {
+    await lockPair(context, blockerId, blockedId);
     const now = context.clock.now();
     // First, while the block does not yet hide the name.
     await addToBlockList(context, blockerId, blockedId, now);
@@ -32,6 +33,7 @@ export function block(context, blockerId, blockedId) {
 
 export function unblock(context, blockerId, blockedId) {
   return context.transaction(async (context) => {
+    await lockPair(context, blockerId, blockedId);
     const pair = sql`blocker_id = ${blockerId} and blocked_id = ${blockedId}`;
     const listed = await context.db.row(sql`delete from block_list where ${pair} returning blocked_id`);
     const removed = listed && (await context.db.row(sql`delete from blocks where ${pair} returning blocked_id`));

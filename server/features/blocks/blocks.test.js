@@ -86,6 +86,18 @@ test('one side lifting a block while the other makes one leaves them apart', asy
   }
 });
 
+test('a member can delete their account while others block and unblock them', async () => {
+  const [lifter, blocker] = [await server.join('Lifter'), await server.join('Blocker')];
+  for (let round = 0; round < 5; round++) {
+    const leaver = await server.join('Leaver');
+    const path = `/blocks/${leaver.id}`;
+    await lifter.put(path);
+    await Promise.all([leaver.delete('/me'), lifter.delete(path), blocker.put(path)]);
+  }
+  assert.deepEqual(idsOf(await lifter.get('/blocks')), []);
+  assert.doesNotMatch(JSON.stringify(await blocker.get('/blocks')), /Leaver/);
+});
+
 test('two members who have each blocked hundreds are still kept apart', async () => {
   const [one, other] = [await server.join('One'), await server.join('Other')];
   await server.context.db.query(

@@ -6,7 +6,6 @@ import { resyncMembers } from '../chat/resync.js';
 import { canSee } from '../members/visibility.js';
 import { withdrawBetween } from './answer.js';
 import { endFriendship } from './friends.js';
-import { lockPair } from './pair.js';
 import { joinCounterpart } from './read.js';
 import { isWaiting } from './relation.js';
 import { routes } from './routes.js';
@@ -33,7 +32,6 @@ const visible = (id) => sql`exists (
   select from requests request ${joinCounterpart} where request.id = ${id} and ${isWaiting} and ${canSee('counterpart')})`;
 
 async function blocked(context, { blockerId, blockedId }) {
-  await lockPair(context, blockerId, blockedId);
   await endFriendship(context, blockerId, blockedId);
   await withdrawBetween(context, sql`(from_id, to_id) in ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`);
 }

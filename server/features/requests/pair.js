@@ -8,7 +8,7 @@ const GROUP_NAMES = {
   other: 'other accounts',
 };
 
-/** Requests, answers and blocks between two members take turns on this lock. Take it before any conversation's. */
+/** Requests, answers and blocks between two members take turns on this lock. Take it before any other row's. */
 export const lockPair = ({ db }, oneId, otherId) =>
   db.rows(sql`select from members where id in (${oneId}, ${otherId}) order by id for no key update`);
 
