@@ -28,7 +28,6 @@ test('acceptance check 9: with capacity 2 and 2 attendees, Join is disabled and 
 
 test('a plan is created, asked for, approved, waited for, chatted about, changed and cancelled', async ({
   server,
-  plans,
   openApp,
 }) => {
   test.slow();
