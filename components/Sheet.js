@@ -48,12 +48,16 @@ export function Sheet({ title, onClose, tall, children }) {
   const { height } = useWindowDimensions();
   const sheet = useRef(null);
   const shown = useRef(false);
+  const risen = useRef(false);
   useDismissKey(onClose);
   useEffect(() => {
     shown.current = true;
-    sheet.current.present();
+    const modal = sheet.current;
+    modal.present();
     return () => {
       shown.current = false;
+      // The library leaves a sheet on screen for good if it is unmounted before it has risen.
+      if (!risen.current) modal.dismiss();
     };
   }, []);
 
@@ -90,6 +94,7 @@ export function Sheet({ title, onClose, tall, children }) {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => (risen.current = true)}
       onDismiss={() => shown.current && onClose()}
     >
       {tall ? (
