@@ -110,3 +110,15 @@ test('two members who have each blocked hundreds are still kept apart', async ()
   await one.put(`/blocks/${other.id}`);
   assert.equal(await status(), 404);
 });
+
+test('two members can report each other as minors, and block, at the same moment', async () => {
+  const report = (reporter, { id }) =>
+    reporter.try.post('/reports', { targetType: 'user', targetId: id, reason: 'minor', alsoBlock: true });
+  for (let round = 0; round < 3; round++) {
+    const [one, other] = await server.joinAll('One', 'Other');
+    const answers = await Promise.all([report(one, other), report(other, one)]);
+    // The second may find its target already out of sight.
+    for (const { status } of answers) assert.ok([200, 404].includes(status), `answered ${status}`);
+    assert.equal((await one.try.get(`/members/${other.id}`)).status, 404);
+  }
+});

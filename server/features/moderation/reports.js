@@ -58,9 +58,10 @@ export function fileReport(context, viewer, { targetType: namedType, targetId, r
       const snapshot = await takeSnapshot(context, report.id, evidence);
       await db.rows(sql`update reports set snapshot = ${snapshot} where id = ${report.id}`);
     }
+    // First, since a block locks both members and that must come before the rows that the rest locks.
+    if (alsoBlock && authorId) await block(context, viewer.id, authorId);
     if (quarantines) await setWithholding(context, reportCase, true);
     await raise(context, 'reported', { reporterId: viewer.id, targetType, targetId });
-    if (alsoBlock && authorId) await block(context, viewer.id, authorId);
     return { ...report, state: 'open' };
   });
 }
