@@ -28,8 +28,13 @@ export function useGate() {
 
   useEffect(() => {
     if (gate !== 'open') return;
-    const stops = memberServices.map((start) => start());
-    return () => stops.forEach((stop) => stop());
+    let stops = [];
+    // In a later task, so that the first screen is painted without waiting for them.
+    const starting = setTimeout(() => (stops = memberServices.map((start) => start())));
+    return () => {
+      clearTimeout(starting);
+      stops.forEach((stop) => stop());
+    };
   }, [gate]);
 
   return { ready, gate: gate || null, account };
