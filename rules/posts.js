@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { HELD_POSTS_PER_CHECK, REACTIONS } from './feed.js';
 import { clientId, id } from './fields.js';
 import { text } from './text.js';
 
@@ -9,8 +10,6 @@ export const DESCRIPTION_MAX = 300;
 export const PHOTOS_MAX = 10;
 export const STORY_HOURS = 24;
 export const AUDIENCES = ['members', 'friends'];
-export const FEED_SCOPES = ['everyone', 'friends'];
-export const REACTIONS = ['like', 'sun', 'wave', 'laugh', 'thanks'];
 
 export const EMPTY_POST = 'Write something, or add a photo.';
 
@@ -62,8 +61,6 @@ export const reactionBody = z.strictObject({ kind: z.enum(REACTIONS) });
 export const commentText = text({ min: 1, max: COMMENT_MAX });
 
 export const commentBody = z.strictObject({ clientId, text: commentText, parentId: id.nullish() });
-
-export const HELD_POSTS_PER_CHECK = 100;
 
 export const heldPostsQuery = z.object({
   ids: z

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { radius } from '../../constants/theme';
 import { usePostActions } from '../../hooks/feed/usePostActions';
 import { themedStyles } from '../../hooks/useTheme';
-import { REACTIONS } from '../../rules/posts';
+import { REACTIONS } from '../../rules/feed';
 import { EmojiButton } from '../EmojiButton';
 import { RoundButton } from '../RoundButton';
 import { Row } from '../Stack';

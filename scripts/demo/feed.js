@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { REACTIONS } from '../../rules/posts.js';
+import { REACTIONS } from '../../rules/feed.js';
 import { commentOn, share } from '../../server/testing/feed.js';
 import { drawClip, drawLandscape } from './drawings.js';
 

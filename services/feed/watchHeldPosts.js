@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 
-import { HELD_POSTS_PER_CHECK } from '../../rules/posts';
+import { HELD_POSTS_PER_CHECK } from '../../rules/feed';
 import { api } from '../ApiService';
 import { SocketService } from '../SocketService';
 import { dropPost, heldPostIds } from './postCache';

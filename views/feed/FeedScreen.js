@@ -14,7 +14,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { space } from '../../constants/theme';
 import { useFeed } from '../../hooks/feed/useFeed';
 import { useUnsentPosts } from '../../hooks/feed/useOutbox';
-import { FEED_SCOPES } from '../../rules/posts';
+import { FEED_SCOPES } from '../../rules/feed';
 
 function Timeline({ scope, emptyAction }) {
   const { t } = useTranslation('feed');

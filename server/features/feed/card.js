@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { AUDIENCES, REACTIONS } from '../../../rules/posts.js';
+import { REACTIONS } from '../../../rules/feed.js';
+import { AUDIENCES } from '../../../rules/posts.js';
 import { empty, raw, sql } from '../../platform/database/index.js';
 import { mediaOf, mediaSchema } from '../media/attachments.js';
 import { memberCard, memberSchema } from '../members/card.js';

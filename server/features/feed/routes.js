@@ -1,15 +1,8 @@
 import { z } from 'zod';
 
+import { FEED_SCOPES, REACTIONS } from '../../../rules/feed.js';
 import { id, idParams, pageOf, pageQuery } from '../../../rules/fields.js';
-import {
-  commentBody,
-  FEED_SCOPES,
-  heldPostsQuery,
-  postBody,
-  postPatch,
-  reactionBody,
-  REACTIONS,
-} from '../../../rules/posts.js';
+import { commentBody, heldPostsQuery, postBody, postPatch, reactionBody } from '../../../rules/posts.js';
 import { memberSchema } from '../members/card.js';
 import { listReactions, listStoryViewers, markStorySeen, react, withdrawReaction } from './audience.js';
 import { postSchema } from './card.js';
