@@ -5,6 +5,9 @@ import { RoundButton } from './RoundButton';
 import { Row, Stack } from './Stack';
 import { TextField } from './TextField';
 
+// A browser would move the focus to the button, and so put the keyboard away after each message.
+const keepFocus = (event) => event.preventDefault();
+
 /** An input that grows with its text, between `children` and the button that sends it. */
 export function SendRow({ label, sendLabel, canSend, onSend, children, ...input }) {
   return (
@@ -13,7 +16,14 @@ export function SendRow({ label, sendLabel, canSend, onSend, children, ...input 
       <Stack grow>
         <TextField multiline aria-label={label} placeholder={label} style={styles.input} {...input} />
       </Stack>
-      <RoundButton kind="solid" icon="arrow-up" label={sendLabel} disabled={!canSend} onPress={onSend} />
+      <RoundButton
+        kind="solid"
+        icon="arrow-up"
+        label={sendLabel}
+        disabled={!canSend}
+        onPress={onSend}
+        onMouseDown={keepFocus}
+      />
     </Row>
   );
 }

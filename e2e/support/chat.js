@@ -1,6 +1,6 @@
 import { openChat, say } from '../../server/testing/chat.js';
 import { plainPhoto } from '../../server/testing/pictures.js';
-import { button, field } from './fixtures.js';
+import { button, expect, field } from './fixtures.js';
 
 /** Sends messages from another device of the member's. */
 export async function sendAs(member, conversationId, ...texts) {
@@ -14,6 +14,7 @@ export async function sendAs(member, conversationId, ...texts) {
 export async function write(page, words) {
   await field(page, 'Message').fill(words);
   await button(page, 'Send').click();
+  await expect(field(page, 'Message')).toBeFocused();
 }
 
 /** A bubble is spoken as "Ann: Hello, 14:05, Read". */

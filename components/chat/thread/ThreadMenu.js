@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenSubject } from '../../../hooks/chat/useOpenSubject';
@@ -5,7 +6,7 @@ import { useRequestActions } from '../../../hooks/chat/useRequestActions';
 import { nameConversation } from '../../../utils/chat';
 import { MemberSafetyMenu } from '../../people/MemberSafetyMenu';
 
-export function ThreadMenu({ conversation }) {
+export const ThreadMenu = memo(function ThreadMenu({ conversation }) {
   const { t } = useTranslation('chat');
   const { end, setMuted } = useRequestActions();
   const open = useOpenSubject(conversation);
@@ -33,4 +34,4 @@ export function ThreadMenu({ conversation }) {
       actions={actions}
     />
   );
-}
+});

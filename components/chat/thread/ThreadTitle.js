@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Touchable } from '../../Touchable';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { ConversationName } from '../ConversationName';
 
-export function ThreadTitle({ conversation }) {
+export const ThreadTitle = memo(function ThreadTitle({ conversation }) {
   const { t } = useTranslation('chat');
   const { id, kind, member } = conversation;
   const typing = describeTyping(useTypists(id), kind);
@@ -30,7 +31,7 @@ export function ThreadTitle({ conversation }) {
       </Stack>
     </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
