@@ -8,18 +8,8 @@ import { ROOT, run } from './run.js';
 
 const WEB_BUILD = path.join(ROOT, 'dist/web');
 const APP_SOURCES = [
-  ...[
-    'App.js',
-    'index.js',
-    'app.config.js',
-    'metro.config.cjs',
-    'package-lock.json',
-    'assets',
-    'components',
-    'constants',
-    'hooks',
-  ],
-  ...['locales', 'navigation', 'rules', 'services', 'stores', 'utils', 'views'],
+  ...['App.js', 'index.js', 'app.config.js', 'metro.config.cjs', 'package-lock.json', 'assets', 'components'],
+  ...['constants', 'hooks', 'locales', 'navigation', 'rules', 'services', 'stores', 'utils', 'views'],
 ];
 
 function filesIn(place) {

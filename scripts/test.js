@@ -4,7 +4,6 @@ import path from 'node:path';
 import { chromiumOnPath } from './chromium.js';
 import { findPostgres, startPostgres } from './postgres.js';
 import { findProgram, ROOT, run } from './run.js';
-import { startSeaweed } from './seaweed.js';
 import { buildWebApp, installDependencies } from './setup.js';
 
 const testsIn = (folder) =>
@@ -31,6 +30,8 @@ const SUITES = {
 
   async s3() {
     if (!findProgram('weed')) return 'SeaweedFS is not installed';
+    // It needs packages, which a fresh clone has only by now.
+    const { startSeaweed } = await import('./seaweed.js');
     const seaweed = await startSeaweed();
     const folders = ['media', 'gifs', 'backup'].map((feature) => `server/features/${feature}`);
     await runNodeTests({ TEST_DATABASE_URL: '', TEST_S3_URL: seaweed.url }, folders).finally(seaweed.remove);
