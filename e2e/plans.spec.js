@@ -5,7 +5,8 @@ import { BERLIN_LAKE, preparePlans } from '../server/testing/plans.js';
 import { button, expect, field, openTab, test as base, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
-const test = base.extend({ plans: async ({ server }, use) => use(await preparePlans(server)) });
+// Every test here needs the place that `preparePlans` publishes, whether or not it calls the helpers.
+const test = base.extend({ plans: [async ({ server }, use) => use(await preparePlans(server)), { auto: true }] });
 const dialog = (page) => page.getByRole('dialog').last();
 const planCard = (page, title) => page.getByRole('link', { name: new RegExp(`^${title}`) });
 const MEETING_POINT = 'Behind the blue boathouse';
