@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import compileSerializer from 'fast-json-stringify';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { z } from 'zod';
 
 import { sql } from '../platform/database/index.js';
@@ -22,6 +22,9 @@ const contentSecurityPolicy = {
     'upgrade-insecure-requests': null,
   },
 };
+
+// Made once; Fastify's plugin for it would parse the policy again for each request.
+const setSecurityHeaders = helmet({ contentSecurityPolicy });
 
 /** Many clients name a content type on every call, which Fastify would refuse when there is nothing to parse. */
 function ignoreTypeOfEmptyBody({ headers }, _reply, done) {
@@ -61,7 +64,7 @@ export async function buildHttpApp(context) {
     });
   }
 
-  await app.register(helmet, { contentSecurityPolicy });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
   // Expo's dev server runs on another port.
   if (config.local) await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   for (const feature of context.features) await feature.plugins?.(app, context);

@@ -20,3 +20,12 @@ for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
     assert.deepEqual([status, Object.keys(body.fields).sort()], [400, ['kind', 'toId']]);
   });
 }
+
+test('answers and refusals alike carry the security headers', async () => {
+  for (const path of ['/health', '/feed', '/no-such-route']) {
+    const { headers } = await fetch(server.url + path);
+    assert.match(headers.get('content-security-policy'), /default-src 'self'/, path);
+    assert.equal(headers.get('x-content-type-options'), 'nosniff', path);
+    assert.equal(headers.get('referrer-policy'), 'no-referrer', path);
+  }
+});
