@@ -12,12 +12,14 @@ import { DialogOverlay } from './components/DialogOverlay';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { CameraOverlay } from './components/media/CameraOverlay';
 import { ToastOverlay } from './components/ToastOverlay';
+import { useSwitcherCover } from './hooks/useSwitcherCover';
 import { useTheme } from './hooks/useTheme';
 import { AppNavigator } from './navigation/AppNavigator';
 import { persistOptions, queryClient } from './services/QueryService';
 
 export default function App() {
   const { dark } = useTheme();
+  useSwitcherCover();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,0 +1,2 @@
+/** A page cannot hide itself from the browser's tab previews. */
+export function useSwitcherCover() {}
