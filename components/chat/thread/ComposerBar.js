@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -27,7 +27,12 @@ function AttachMenu({ composer: { attach, inCommunity, hasRoom }, onGif, onClose
   return <MenuSheet title={t('composer.attach')} actions={actions} onClose={onClose} />;
 }
 
-export function ComposerBar({ conversationId, replyTo, onReplied }) {
+const AttachButton = memo(function AttachButton({ onPress }) {
+  const { t } = useTranslation('chat');
+  return <RoundButton icon="add" label={t('composer.attach')} onPress={onPress} />;
+});
+
+function Composer({ conversationId, replyTo, onReplied }) {
   const { t } = useTranslation('chat');
   const composer = useComposer(conversationId, { replyTo, onReplied });
   const input = useRef(null);
@@ -39,13 +44,13 @@ export function ComposerBar({ conversationId, replyTo, onReplied }) {
     if (repliedId) input.current.focus();
   }, [repliedId]);
 
-  function openAttach() {
+  const openAttach = useCallback(() => {
     input.current.blur();
     setSheet('attach');
-  }
+  }, []);
 
   return (
-    <PinnedBar>
+    <>
       {replyTo && (
         <Row>
           <Quote quote={replyTo} style={styles.quote} />
@@ -67,10 +72,19 @@ export function ComposerBar({ conversationId, replyTo, onReplied }) {
         canSend={composer.canSend}
         onSend={composer.send}
       >
-        <RoundButton icon="add" label={t('composer.attach')} onPress={openAttach} />
+        <AttachButton onPress={openAttach} />
       </SendRow>
       {sheet === 'attach' && <AttachMenu composer={composer} onGif={() => setSheet('gif')} onClose={close} />}
       {sheet === 'gif' && <GifSheet onPick={composer.sendGif} onClose={close} />}
+    </>
+  );
+}
+
+/** The frame stands outside the composer, which is redrawn for every key. */
+export function ComposerBar(props) {
+  return (
+    <PinnedBar>
+      <Composer {...props} />
     </PinnedBar>
   );
 }
