@@ -21,11 +21,25 @@ function statusOf(message, peerReadSeq) {
   return message.seq <= peerReadSeq ? 'read' : 'sent';
 }
 
+function makeRow(facts) {
+  const { message, before, mine, startsNew } = facts;
+  const startsDay = Boolean(message.id) && !(before && isSameDay(before.createdAt, message.createdAt));
+  const follows =
+    before?.senderId === message.senderId && differenceInMinutes(message.createdAt, before.createdAt) < RUN_MINUTES;
+  return {
+    ...facts,
+    key: mine ? `mine ${message.clientId}` : message.id,
+    startsDay,
+    startsRun: startsDay || startsNew || !follows,
+  };
+}
+
 /**
  * The rows of a conversation. Unsent messages come last whatever the device's clock says, and keep their key when
- * they arrive. `newSince` is the `seq` that had been read when the conversation was opened.
+ * they arrive. `newSince` is the `seq` that had been read when the conversation was opened. Given the same `known`
+ * each time, a row that has not changed stays the same object, which the list does not redraw.
  */
-export function layOutRows({ messages, pending, hasOlder, newSince, peerReadSeq, myId }) {
+export function layOutRows({ messages, pending, hasOlder, newSince, peerReadSeq, myId }, known = new WeakMap()) {
   const arrived = new Set(messages.filter(({ senderId }) => senderId === myId).map(({ clientId }) => clientId));
   const unsent = pending.filter(({ clientId }) => !arrived.has(clientId)).map((item) => asMessage(item, myId));
   const all = [...messages, ...unsent];
@@ -35,19 +49,12 @@ export function layOutRows({ messages, pending, hasOlder, newSince, peerReadSeq,
   const rows = all.map((message, index) => {
     const before = all[index - 1];
     const mine = message.senderId === myId;
-    const startsDay = Boolean(message.id) && !(before && isSameDay(before.createdAt, message.createdAt));
+    const status = mine ? statusOf(message, peerReadSeq) : null;
     const startsNew = newStartsHere && message === firstNew;
-    const follows =
-      before?.senderId === message.senderId && differenceInMinutes(message.createdAt, before.createdAt) < RUN_MINUTES;
-    return {
-      key: mine ? `mine ${message.clientId}` : message.id,
-      message,
-      mine,
-      status: mine ? statusOf(message, peerReadSeq) : null,
-      startsDay,
-      startsNew,
-      startsRun: startsDay || startsNew || !follows,
-    };
+    const row = known.get(message);
+    if (row && row.before === before && row.status === status && row.startsNew === startsNew) return row;
+    known.set(message, makeRow({ message, before, mine, status, startsNew }));
+    return known.get(message);
   });
 
   // A row's height depends on the one above it. Holding back the oldest means that none changes as more are loaded.

@@ -1,14 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ChatService } from '../../services/chat/ChatService';
-import { EMPTY_THREAD, withReaction } from '../../services/chat/engine/timeline';
+import { EMPTY_THREAD } from '../../services/chat/engine/timeline';
 import { queryClient } from '../../services/QueryService';
-import { useHistoryStore, usePassingStore } from '../../stores/chat/chatStores';
-import { layOutRows } from '../../utils/chatRows';
-import { useAccount } from '../useAccount';
+import { useHistoryStore, useOutboxStore } from '../../stores/chat/chatStores';
 import { CONVERSATIONS_KEY } from './useChatLists';
-import { useUnsent } from './useChatSignals';
 import { useOnScreen } from './useOnScreen';
 
 const fromList = (id) =>
@@ -17,36 +15,46 @@ const fromList = (id) =>
     ?.pages.flatMap(({ items }) => items)
     .find((conversation) => conversation.id === id);
 
-/** One conversation, kept current while this is mounted. It is `fresh` once the server has confirmed it. */
+const outlineOf = ({ conversation, messages, version, hasOlder, newSince, gone, error }) => ({
+  conversation,
+  hasOlder,
+  gone,
+  error,
+  begun: version !== null || messages.length > 0,
+  fresh: newSince !== undefined,
+});
+
+/**
+ * One conversation, kept current while this is mounted. It is `fresh` once the server has confirmed it. Its messages
+ * come from `useThreadRows`, so that a new one redraws only the list.
+ */
 export function useThread(id) {
-  const myId = useAccount()?.id;
-  const thread = useHistoryStore((state) => state.threads[id] ?? EMPTY_THREAD);
-  const wishes = usePassingStore((state) => state.wishedReactions);
-  const pending = useUnsent(id);
+  const outline = useHistoryStore(useShallow((state) => outlineOf(state.threads[id] ?? EMPTY_THREAD)));
+  const { begun, gone, error, hasOlder, fresh } = outline;
+  const showsList = useOutboxStore(({ pending }) => begun || pending.some((item) => item.conversationId === id));
   const older = useMutation({ mutationFn: () => ChatService.loadOlder(id), meta: { silent: true } });
 
   useEffect(() => ChatService.watch(id), [id]);
   useOnScreen(id);
 
-  const { hasOlder, newSince, gone, error } = thread;
-  // The list's copy is enough to write a message offline.
-  const conversation = gone ? null : (thread.conversation ?? fromList(id));
-  const peerReadSeq = conversation?.peerReadSeq;
-  const rows = useMemo(() => {
-    const messages = thread.messages.map((one) => (one.id in wishes ? withReaction(one, wishes[one.id]) : one));
-    return layOutRows({ messages, pending, hasOlder, newSince, peerReadSeq, myId });
-  }, [thread.messages, wishes, pending, hasOlder, newSince, peerReadSeq, myId]);
-
   return {
-    conversation,
-    rows,
+    id,
+    // The list's copy is enough to write a message offline.
+    conversation: gone ? null : (outline.conversation ?? fromList(id)),
+    showsList,
     gone,
     error,
     hasOlder,
-    loaded: thread.version !== null,
-    fresh: newSince !== undefined,
+    fresh,
     olderFailed: older.isError,
     loadOlder: () => hasOlder && !older.isPending && older.mutate(),
     refetch: () => ChatService.sync(id),
   };
 }
+
+/** A message that can still be answered. */
+export const useStandingMessage = (conversationId, messageId) =>
+  useHistoryStore(
+    ({ threads }) =>
+      messageId && threads[conversationId]?.messages.find(({ id, deleted }) => id === messageId && !deleted),
+  );

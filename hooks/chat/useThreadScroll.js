@@ -7,8 +7,8 @@ const AT_END_POINTS = 40;
 const AWAY_POINTS = 240;
 
 /** Where the list stands and what that means: read marks, the way back to the latest, and where it opens. */
-export function useThreadScroll(thread, list) {
-  const { rows, conversation, fresh } = thread;
+export function useThreadScroll(thread, rows, list) {
+  const { conversation, fresh } = thread;
   const [drawn, setDrawn] = useState(false);
   const [away, setAway] = useState(false);
   const [lastSeenKey, setLastSeenKey] = useState(null);

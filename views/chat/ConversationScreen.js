@@ -14,20 +14,19 @@ import { QueryStatus } from '../../components/QueryStatus';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { space } from '../../constants/theme';
-import { useThread } from '../../hooks/chat/useThread';
+import { useStandingMessage, useThread } from '../../hooks/chat/useThread';
 import { quoteOf } from '../../utils/chat';
 
 function Conversation({ conversationId }) {
   const { t } = useTranslation('chat');
   const thread = useThread(conversationId);
   const [repliedId, setRepliedId] = useState(null);
+  const replied = useStandingMessage(conversationId, repliedId);
   // The keyboard covers the home bar, so the room kept for that is given back.
   const keyboardOffset = -Math.max(useSafeAreaInsets().bottom - space.md, 0);
 
-  const { conversation, rows, loaded, gone } = thread;
-  const showsList = loaded || rows.length > 0;
+  const { conversation, showsList, gone } = thread;
   const writable = conversation?.state === 'open';
-  const replied = rows.find(({ message }) => message.id === repliedId && !message.deleted)?.message;
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { size, space } from '../../../constants/theme';
+import { useThreadRows } from '../../../hooks/chat/useThreadRows';
 import { useThreadScroll } from '../../../hooks/chat/useThreadScroll';
 import { themedStyles } from '../../../hooks/useTheme';
 import { AppText } from '../../AppText';
@@ -53,20 +54,23 @@ function Quiet() {
   );
 }
 
+function Foot() {
+  return <View style={useStyles().foot} />;
+}
+
 export function MessageList({ thread, onReply }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const list = useRef(null);
-  const scroll = useThreadScroll(thread, list);
+  const rows = useThreadRows(thread);
+  const scroll = useThreadScroll(thread, rows, list);
   const [menuKey, setMenuKey] = useState(null);
   const [reported, setReported] = useState(null);
 
-  const { rows, conversation } = thread;
+  const { conversation } = thread;
   const named = conversation?.kind !== 'direct';
-  const renderItem = useCallback(
-    ({ item }) => <MessageRow row={item} named={named} today={new Date().toDateString()} onMenu={setMenuKey} />,
-    [named],
-  );
+  const renderItem = useCallback(({ item }) => <MessageRow row={item} named={named} onMenu={setMenuKey} />, [named]);
+  const beginning = useMemo(() => <Beginning thread={thread} />, [thread]);
   const chosen = rows.find(({ key }) => key === menuKey);
   const originalId = chosen?.message.replyTo?.id;
   const holdsOriginal = originalId && rows.some(({ message }) => message.id === originalId);
@@ -77,6 +81,8 @@ export function MessageList({ thread, onReply }) {
         ref={list}
         testID="messages"
         data={rows}
+        // Day names are redrawn after midnight.
+        extraData={new Date().toDateString()}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
@@ -85,9 +91,9 @@ export function MessageList({ thread, onReply }) {
         onStartReachedThreshold={0.75}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<Beginning thread={thread} />}
-        ListEmptyComponent={conversation?.state === 'open' ? <Quiet /> : null}
-        ListFooterComponent={<View style={styles.foot} />}
+        ListHeaderComponent={beginning}
+        ListEmptyComponent={conversation?.state === 'open' ? Quiet : null}
+        ListFooterComponent={Foot}
         {...scroll.listProps}
       />
       {scroll.away && (

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { size, space } from '../../../constants/theme';
 import { useMessageActions } from '../../../hooks/chat/useMessageActions';
@@ -65,11 +63,8 @@ function Failure({ message }) {
   );
 }
 
-// Each new message lays the rows out afresh. The list also passes `today`, so that day names are redrawn after midnight.
-const looksTheSame = ({ row: before, ...was }, { row, ...is }) => shallow(before, row) && shallow(was, is);
-
 /** A row from `layOutRows`. In a group, `named` puts the sender above each run of messages. */
-export const MessageRow = memo(function MessageRow({ row, named, onMenu }) {
+export function MessageRow({ row, named, onMenu }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { message, mine, startsRun } = row;
@@ -91,7 +86,7 @@ export const MessageRow = memo(function MessageRow({ row, named, onMenu }) {
       </Stack>
     </View>
   );
-}, looksTheSame);
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { paddingHorizontal: space.md, paddingTop: 3 },
