@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ADULT_AGE } from '../../../rules/age.js';
 import { instant } from '../../../rules/fields.js';
 import { membershipState } from '../../../rules/membership.js';
 import { raise } from '../../platform/context.js';
@@ -58,7 +59,9 @@ export async function readRecord({ db, clock }, moderator, memberId) {
           where reporter_id = member.id and ${notAboutViewer}) as filed
       from members member ${joinViewer(moderator.id)} where member.id = ${memberId} and ${reachable}`),
   );
-  return { ...member.file, ...member, membership: { ...member, state: membershipState(member, now) } };
+  // East of UTC a member comes of age, and may join, some hours before the server's date says so.
+  const age = member.age && Math.max(member.age, ADULT_AGE);
+  return { ...member.file, ...member, age, membership: { ...member, state: membershipState(member, now) } };
 }
 
 const sanction = (context, moderator, member, decision) => impose(context, moderator, member.id, decision);

@@ -56,6 +56,13 @@ test('a birthday begins at the member’s own midnight', async () => {
   assert.deepEqual([await statusAt(-8, '2009-03-10'), await statusAt(-8, '2009-03-11')], [200, 400]);
 });
 
+test('a moderator sees 18 for someone whose birthday has not yet reached UTC', async () => {
+  server.clock.set('2027-03-10T12:00:00Z');
+  const moderator = await server.joinAsModerator();
+  const { body: member } = await trySetup({ birthDate: '2009-03-11', utcOffsetMinutes: 13 * 60 });
+  assert.equal((await moderator.get(`/moderation/members/${member.id}`)).age, 18);
+});
+
 test('one of two spellings of a username wins, and look-alikes are refused', async () => {
   const rivals = await Promise.all(['Sunny', 'sunny'].map((username) => trySetup({ username })));
   assert.deepEqual(rivals.map(({ status }) => status).sort(), [200, 409]);
