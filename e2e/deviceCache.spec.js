@@ -1,4 +1,6 @@
+import { askToChat, openChat } from '../server/testing/chat.js';
 import { share } from '../server/testing/feed.js';
+import { sendAs } from './support/chat.js';
 import { button, expect, openTab, test, text } from './support/fixtures.js';
 import { signInAs } from './support/joining.js';
 import { holdRequests } from './support/states.js';
@@ -82,4 +84,27 @@ test('with no server, Places shows its saved copy under the Offline bar, and a p
   await button(page, 'Buy Yearly').click();
   await expect(text(page, 'This needs a connection')).toBeVisible();
   expect((await robin.get('/me')).membership).toEqual(membership);
+});
+
+test('chats and requests are saved, and kept current, though their tab was never opened', async ({
+  server,
+  openApp,
+}) => {
+  const [ana, ben, cleo, dan] = await server.joinAll('Ana', 'Ben', 'Cleo', 'Dan');
+  const chatId = await openChat(ben, ana, 'Hello there');
+  await askToChat(cleo, ana, 'May I ask something?');
+  await askToChat(dan, ana, 'Gone by a block');
+  const page = await openApp(ana, 'places');
+  await expect.poll(() => stored(page)).toContain('Gone by a block');
+  await dan.put(`/blocks/${ana.id}`);
+  await sendAs(ben, chatId, 'See you at the lake');
+  await expect.poll(() => page.evaluate(() => localStorage['community.cache.v1'])).toContain('See you at the lake');
+  await expect.poll(() => stored(page)).not.toContain('Gone by a block');
+
+  await cutOffServer(page);
+  await page.reload();
+  await openTab(page, 'Chats');
+  await expect(text(page, 'See you at the lake')).toBeVisible();
+  await openTab(page, 'Requests');
+  await expect(text(page, 'May I ask something?')).toBeVisible();
 });

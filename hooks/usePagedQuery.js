@@ -1,17 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { api } from '../services/ApiService';
+import { pagedQuery } from '../services/pagedQuery';
 
-/** An `{items, next}` route as one growing list, for `PagedList`. */
-export function usePagedQuery(queryKey, path, query, options) {
-  const result = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => api.get(path, { ...query, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    ...options,
-  });
+/** A `pagedQuery` as one growing list, for `PagedList`. */
+export function usePages(options) {
+  const result = useInfiniteQuery(options);
   const items = useMemo(() => result.data?.pages.flatMap((page) => page.items) ?? [], [result.data]);
   return { ...result, items };
 }
+
+export const usePagedQuery = (queryKey, path, query, options) => usePages(pagedQuery(queryKey, path, query, options));

@@ -1,18 +1,17 @@
 import { useMemo } from 'react';
 
-import { usePagedQuery } from '../usePagedQuery';
+import { conversationsQuery, friendsQuery, requestsQuery } from '../../services/chat/chatLists';
+import { usePages } from '../usePagedQuery';
 
-const KEPT_OFFLINE = { meta: { offline: true } };
-
-export const CONVERSATIONS_KEY = ['conversations', 'list'];
+export const CONVERSATIONS_KEY = conversationsQuery.queryKey;
 
 export function useConversations() {
-  const query = usePagedQuery(CONVERSATIONS_KEY, '/conversations', {}, KEPT_OFFLINE);
+  const query = usePages(conversationsQuery);
   // A conversation that moves between two fetches can be on both pages.
   const items = useMemo(() => [...new Map(query.items.map((item) => [item.id, item])).values()], [query.items]);
   return { ...query, items };
 }
 
-export const useRequests = (box) => usePagedQuery(['requests', box], '/requests', { box }, KEPT_OFFLINE);
+export const useRequests = (box) => usePages(requestsQuery(box));
 
-export const useFriends = () => usePagedQuery(['friends'], '/friends', {}, KEPT_OFFLINE);
+export const useFriends = () => usePages(friendsQuery);

@@ -1,5 +1,7 @@
 import { COMMUNITY_ID } from '../../rules/chat';
+import { keepLoaded } from '../pagedQuery';
 import { SocketService } from '../SocketService';
+import { conversationsQuery, requestsQuery } from './chatLists';
 import { refetchAfresh, refreshContacts, signedInMemberId } from './contacts';
 import { createLanes } from './engine/lanes.js';
 
@@ -26,6 +28,8 @@ export function watchChatLists() {
   const onMessage = ({ conversationId }) => refetch(conversationId === COMMUNITY_ID ? 'group' : 'personal');
 
   const stops = [
+    // What the badge counts can be read with no signal, even if the tab was never opened.
+    ...[conversationsQuery, requestsQuery('in')].map(keepLoaded),
     ...CONTACT_EVENTS.map((event) => SocketService.on(event, refreshContacts)),
     SocketService.on('message.new', onMessage),
     SocketService.on('message.update', onMessage),
