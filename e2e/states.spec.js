@@ -53,6 +53,40 @@ test('each screen waits, says why it failed, and fills once the server answers',
   }
 });
 
+test('the paywall, a suspension and the GIF library keep their own words while they wait and fail', async ({
+  server,
+  openApp,
+}) => {
+  const [moderator, rude] = [await server.joinAsModerator(), await server.join('Rude')];
+  await sanction(moderator, rude, 'suspend', { days: 3 });
+  // Who, the address, the call that it waits for, words that show throughout, and the button that comes with the answer.
+  const screens = [
+    [await server.join('Una', { plan: null }), 'join', /^\/server$/, 'A place just for members', 'Buy Yearly'],
+    [rude, 'suspended', /^\/me\/sanctions/, 'you cannot take part for now', 'Appeal this decision'],
+    [moderator, 'moderation/gifs', /^\/gifs$/, 'Every member can send these', /^Remove /],
+  ];
+
+  for (const [member, path, calls, words, arrival] of screens) {
+    await test.step(path, async () => {
+      // The app is not loaded yet, so it has no saved answer to show.
+      const page = await openApp(member, 'metadata.json');
+      const stopFailing = await failRequests(page, calls);
+      const release = await holdRequests(page, calls);
+      await page.goto(`${server.url}/app/${path}`);
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await expect(text(page, words)).toBeVisible();
+      release();
+      await expect(text(page, 'This did not load')).toBeVisible();
+      await expect(text(page, words)).toBeVisible();
+      await inspect(page, `failed-${nameOf(path)}`, { everySize: true });
+
+      await stopFailing();
+      await button(page, 'Retry').click();
+      await expect(button(page, arrival).first()).toBeVisible();
+    });
+  }
+});
+
 test('long and right-to-left words fit every size of screen and of text', async ({ server, openApp }) => {
   test.slow();
   const join = (name, username) =>

@@ -22,8 +22,8 @@ function AppealForm({ sanctionId, onDone }) {
   );
 }
 
-/** The signed-in member's own sanctions, each with its way to appeal. `only` narrows them. */
-export function StandingList({ only = () => true, header, ...props }) {
+/** The signed-in member's own sanctions, each with its way to appeal. `only` narrows them, and `intro` heads them if there are any. */
+export function StandingList({ only = () => true, intro, ...props }) {
   const { t } = useTranslation('moderation');
   const query = useStanding();
   const [appealed, setAppealed] = useState(null);
@@ -34,7 +34,7 @@ export function StandingList({ only = () => true, header, ...props }) {
       <PagedList
         query={query}
         items={items}
-        header={items.length > 0 && header}
+        header={items.length > 0 && intro}
         renderItem={({ item }) => <SanctionCard sanction={item} onAppeal={setAppealed} />}
         {...props}
       />

@@ -13,7 +13,7 @@ export function StandingScreen({ navigation }) {
   return (
     <Screen title={t('standing.title')}>
       <StandingList
-        header={<Banner kind="warning" icon="warning-outline" body={t('standing.intro')} />}
+        intro={<Banner kind="warning" icon="warning-outline" body={t('standing.intro')} />}
         empty={{ icon: 'sunny-outline', title: t('standing.good'), body: t('standing.none'), action: guidelines }}
       />
     </Screen>
