@@ -4,6 +4,7 @@ import { preparePlans } from '../server/testing/plans.js';
 import { sendAs } from './support/chat.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
+import { drawnLines } from './support/layout.js';
 import { failRequests, holdRequests, LONG, RIGHT_TO_LEFT } from './support/states.js';
 
 const tab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
@@ -138,4 +139,22 @@ test('on a small phone, a refused post or plan scrolls to what is missing', asyn
   await page.getByRole('switch', { name: 'Allow reposts' }).click();
   await button(page, 'Share').click();
   await expect(field(page, 'Your words')).toBeInViewport();
+});
+
+test('on a small phone, a plan of several days has its start and its end each on one line', async ({
+  server,
+  openApp,
+}) => {
+  const { hostPlan, inHours } = await preparePlans(server);
+  const host = await server.join();
+  const plan = await hostPlan(host, { endsAt: inHours(120) });
+  const abroad = { viewport: { width: 320, height: 568 }, timezoneId: 'America/New_York' };
+  const page = await openApp(host, `plans/${plan.id}`, abroad);
+  const spans = text(page, /until /);
+  await expect(spans).toHaveCount(2);
+  const moment = String.raw`\w+,? \d+ \w+( \d{4})? · \d\d:\d\d$`;
+  for (const span of await spans.all()) {
+    const lines = await span.evaluate(drawnLines);
+    expect(lines.slice(-2)).toEqual([expect.stringMatching(`^${moment}`), expect.stringMatching(`^until ${moment}`)]);
+  }
 });

@@ -47,7 +47,7 @@ test('a plan is created, asked for, approved, waited for, chatted about, changed
   await button(hosts, 'Create plan').click();
   await expect(text(hosts, 'The end must come after the start.')).toBeVisible();
   await hosts.getByLabel('End time').fill('18:00');
-  await expect(text(hosts, /Berlin time\. Your time: .*08:00/)).toBeVisible();
+  await expect(text(hosts, /Berlin time\. Your time:\s.*08:00/)).toBeVisible();
   await inspect(hosts, 'plan-form');
   await button(hosts, 'More options').click();
   await hosts.getByRole('switch', { name: 'Approve who joins' }).click();

@@ -14,16 +14,20 @@ export function formatDay(instant, timeZone) {
   return formatInZone(instant, timeZone, { ...DAY, year: isThisYear ? undefined : 'numeric' });
 }
 
-const formatHour = (instant, timeZone) => formatInZone(instant, timeZone, { timeStyle: 'short' });
+// A line never breaks between "3:00" and "PM".
+const formatHour = (instant, timeZone) =>
+  formatInZone(instant, timeZone, { timeStyle: 'short' }).replace(' ', '\u00a0');
 
 export const formatMoment = (instant, timeZone) =>
   t('plans:time.moment', { day: formatDay(instant, timeZone), time: formatHour(instant, timeZone) });
 
-/** From start to end on the clocks of `timeZone`, or without one on the device's. */
+/** From start to end on the clocks of `timeZone`, or without one on the device's. A later end day gets its own line. */
 export function formatSpan({ startsAt, endsAt }, timeZone) {
   const sameDay = toWallClock(startsAt, timeZone).date === toWallClock(endsAt, timeZone).date;
-  const formatEnd = sameDay ? formatHour : formatMoment;
-  return t('plans:time.span', { start: formatMoment(startsAt, timeZone), end: formatEnd(endsAt, timeZone) });
+  const start = formatMoment(startsAt, timeZone);
+  return sameDay
+    ? t('plans:time.span', { start, end: formatHour(endsAt, timeZone) })
+    : t('plans:time.spanOfDays', { start, end: formatMoment(endsAt, timeZone) });
 }
 
 export function differsFromOwnTime(instant, timeZone) {

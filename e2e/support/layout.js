@@ -64,3 +64,16 @@ export function scaleText(scale) {
     Object.assign(document.createElement('style'), { id: 'scaled-text', textContent: rules.join('') }),
   );
 }
+
+/** An element's text, split where its lines break on screen. */
+export function drawnLines({ firstChild: node }) {
+  const lines = new Map();
+  for (let index = 0; index < node.length; index++) {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + 1);
+    const { top } = range.getBoundingClientRect();
+    lines.set(top, (lines.get(top) ?? '') + node.data[index]);
+  }
+  return [...lines.values()].map((line) => line.trim()).filter(Boolean);
+}

@@ -28,7 +28,7 @@ export function usePlanActions(plan) {
 
   function whereabouts() {
     const { name, lat, lng, timeZone } = plan.place;
-    const time = t('time.inZone', { time: formatSpan(plan, timeZone), zone: zoneName(timeZone) });
+    const time = t('time.inZone', { time: formatSpan(plan, timeZone).replace('\n', ' '), zone: zoneName(timeZone) });
     return t('whereabouts', { place: name, point: `${lat.toFixed(4)}, ${lng.toFixed(4)}`, time });
   }
 
