@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -7,16 +6,15 @@ import { useBottomClearance } from '../hooks/useInsets';
 import { useScrollWatcher } from '../hooks/useScrollWatcher';
 import { EmptyCard } from './EmptyCard';
 import { QueryStatus } from './QueryStatus';
+import { RecyclingList } from './RecyclingList';
 import { Stack } from './Stack';
 
 const idOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
 
-const RecyclingList = (props) => <FlashList maintainVisibleContentPosition={{ disabled: true }} {...props} />;
-
 /**
  * A list from `usePagedQuery`, with its loading, failed and empty states. `empty` holds `EmptyCard`'s props.
- * Set `reorders` if rows change places: a recycled row moves on screen, but not for the Tab key or a screen reader.
+ * Set `reorders` if rows change places: a recycled row moves on screen, but not for every browser or screen reader.
  */
 export function PagedList({ query, items = query.items, header, empty, footSpace = 0, reorders, onRefresh, ...props }) {
   const List = reorders ? FlatList : RecyclingList;

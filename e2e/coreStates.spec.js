@@ -158,3 +158,26 @@ test('on a small phone, a plan of several days has its start and its end each on
     expect(lines.slice(-2)).toEqual([expect.stringMatching(`^${moment}`), expect.stringMatching(`^until ${moment}`)]);
   }
 });
+
+test('the Tab key goes down the feed in order, also once its rows are being reused', async ({ server, openApp }) => {
+  const POSTS = 30;
+  const authors = await server.joinAll('Ann', 'Ben', 'Cleo', 'Dan');
+  for (let number = POSTS; number > 0; number--) {
+    server.clock.advance({ seconds: 1 });
+    await share(authors[number % authors.length], { text: `Number ${number}.` });
+  }
+  const page = await openApp(authors[0], 'feed');
+  await page.getByRole('article').filter({ hasText: 'Number 1.' }).getByRole('button').first().focus();
+  const numberInFocus = async () => {
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    return Number(document.activeElement.closest('article')?.textContent.match(/Number (\d+)/)[1]);
+  };
+
+  const visited = [1];
+  while (visited.length < POSTS && visited.at(-1) === visited.length) {
+    await page.keyboard.press('Tab');
+    const number = await page.evaluate(numberInFocus);
+    if (number !== visited.at(-1)) visited.push(number);
+  }
+  expect(visited).toEqual(Array.from({ length: POSTS }, (_, index) => index + 1));
+});

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { searchKey } from '../../utils/places';
 import { AppText } from '../AppText';
+import { RecyclingList } from '../RecyclingList';
 import { SearchField } from '../SearchField';
 import { Stack } from '../Stack';
 
@@ -18,12 +18,11 @@ export function SearchList({ label, items, textOf, renderItem, header }) {
     <Stack grow>
       {header}
       <SearchField label={label} value={typed} onChangeText={setTyped} />
-      <FlashList
+      <RecyclingList
         key={words.join(' ')}
         data={searching ? items.filter((item) => holdsWords(searchKey(textOf(item)))) : items}
         renderItem={({ item }) => renderItem(item)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<AppText tone="muted">{t('search.none')}</AppText>}
       />
     </Stack>
