@@ -42,6 +42,8 @@ test('feed, chat and plan screens wait, say that they failed, and fill on Retry'
   ];
 
   const page = await openApp(ann, 'settings');
+  // A saved copy would show in place of the wait.
+  await page.addInitScript(() => localStorage.removeItem('community.cache.v1'));
   for (const [path, calls, words] of screens) {
     await test.step(`${path} without ${calls}`, async () => {
       const recover = await failRequests(page, calls);
