@@ -6,6 +6,10 @@ const DAY = 24 * HOUR;
 
 export const formatDate = (instant) => new Date(instant).toLocaleDateString(undefined, { dateStyle: 'medium' });
 
+/** "2030-05" as "May 2030". */
+export const formatMonth = (month) =>
+  new Date(`${month}-01T00:00:00Z`).toLocaleDateString(undefined, { month: 'long', year: 'numeric', timeZone: 'UTC' });
+
 export const formatTime = (instant) => new Date(instant).toLocaleTimeString(undefined, { timeStyle: 'short' });
 
 /** "now", "5 min", "3 h", "2 d", and from a week on the date. */

@@ -7,7 +7,7 @@ import { useRequestActions } from '../../hooks/chat/useRequestActions';
 import { useBlock } from '../../hooks/people/useBlock';
 import { useOverlays } from '../../hooks/useOverlays';
 import { themedStyles } from '../../hooks/useTheme';
-import { formatAge, formatDate } from '../../utils/time';
+import { formatAge, formatMonth } from '../../utils/time';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -29,7 +29,7 @@ function useActionButton({ kind, member }) {
 function AboutSender({ member }) {
   const { t } = useTranslation('chat');
   const facts = [
-    t('request.memberSince', { date: formatDate(member.joinedAt) }),
+    t('request.memberSince', { month: formatMonth(member.memberSince) }),
     member.mutualFriends > 0 && t('request.mutualFriends', { count: member.mutualFriends }),
   ];
   return (

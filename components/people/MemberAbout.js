@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMonth } from '../../utils/time';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Row, Stack } from '../Stack';
 import { MutualFriendsSheet } from './MutualFriendsSheet';
-
-const formatMonth = (month) =>
-  new Date(`${month}-01T00:00:00Z`).toLocaleDateString(undefined, { month: 'long', year: 'numeric', timeZone: 'UTC' });
 
 function Fact({ icon, label }) {
   return (

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { REPEAT_AFTER_DAYS, REQUEST_KINDS } from '../../../rules/requests.js';
 import { empty, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
-import { memberCard, memberSchema } from '../members/card.js';
+import { memberCard } from '../members/card.js';
 import { canSee, joinViewer } from '../members/visibility.js';
+import { personSchema } from '../people/listing.js';
 import { mutualFriendCount } from '../people/mutualFriends.js';
 import { isInInbox, isInOutbox } from './relation.js';
 
@@ -18,7 +19,7 @@ export const requestSchema = z.object({
   state: z.enum(['pending', 'accepted', 'declined', 'withdrawn']),
   fromId: z.string(),
   toId: z.string(),
-  member: memberSchema.extend({ bio: z.string(), joinedAt: z.iso.datetime(), mutualFriends: z.number() }),
+  member: personSchema.omit({ experience: true, activity: true }).extend({ mutualFriends: z.number() }),
   firstMessage: z.string().nullable(),
   conversationId: z.string().nullable(),
   createdAt: z.iso.datetime(),
@@ -34,13 +35,14 @@ const selectRequests = (viewerId, now) => sql`
   select request.id, request.kind, request.from_id, request.to_id, request.first_message, request.conversation_id,
     request.created_at, case when request.from_id = viewer.id then 'out' else 'in' end as box,
     case when ${isInOutbox} then 'pending' else request.state end as state,
-    ${memberCard('counterpart', now)} as member, counterpart.bio, counterpart.joined_at, ${mutualFriendCount('counterpart')} as mutual_friends
+    ${memberCard('counterpart', now)} as member, counterpart.bio,
+    to_char(counterpart.joined_at at time zone 'UTC', 'YYYY-MM') as member_since, ${mutualFriendCount('counterpart')} as mutual_friends
   from requests request ${joinViewer(viewerId)} ${joinCounterpart}
   where ${canSee('counterpart')}`;
 
-const toRequest = ({ member, bio, joinedAt, mutualFriends, ...request }) => ({
+const toRequest = ({ member, bio, memberSince, mutualFriends, ...request }) => ({
   ...request,
-  member: { ...member, bio, joinedAt, mutualFriends },
+  member: { ...member, bio, memberSince, mutualFriends },
   repeatAt: new Date(request.createdAt.getTime() + REPEAT_AFTER_MS),
 });
 

@@ -43,6 +43,20 @@ test('a request arrives live with enough about its sender to decide', async () =
   assert.deepEqual(await ben.get('/conversations/unread'), { messages: 0, requests: 1 });
 });
 
+test('a request tells each side the month in which the other joined, as a profile does, and no time', async () => {
+  const [ana, ben] = await strangers();
+  const sent = await askToChat(ana, ben, 'Hello');
+  const arrived = await ben.socket.next('request.new', (request) => request.id === sent.id);
+  for (const [reader, { member }] of [
+    [ana, sent],
+    [ben, arrived],
+  ]) {
+    assert.match(member.memberSince, /^\d{4}-\d\d$/);
+    assert.equal(member.memberSince, (await reader.get(`/members/${member.id}`)).memberSince);
+    assert.doesNotMatch(JSON.stringify(member), /\d\d:\d\d/);
+  }
+});
+
 test('a chat request may leave out its first message', async () => {
   const [ana, ben] = await strangers();
   const { id, conversationId } = await ana.post('/requests', { kind: 'chat', toId: ben.id });
