@@ -7,6 +7,7 @@ import { useRequestActions } from '../../hooks/chat/useRequestActions';
 import { useBlock } from '../../hooks/people/useBlock';
 import { useOverlays } from '../../hooks/useOverlays';
 import { themedStyles } from '../../hooks/useTheme';
+import { describeMember } from '../../utils/members';
 import { formatAge, formatMonth } from '../../utils/time';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -111,11 +112,7 @@ export function RequestCard({ request }) {
           {formatAge(createdAt)}
         </AppText>
       </Row>
-      <MemberRow
-        member={member}
-        avatarSize={56}
-        detail={`@${member.username} · ${t(`common:accountTypes.${member.accountType}`)}`}
-      />
+      <MemberRow member={member} avatarSize={56} detail={describeMember(member)} />
       {received && <AboutSender member={member} />}
       {Boolean(firstMessage) && (
         <AppText variant="reading" style={styles.firstMessage}>

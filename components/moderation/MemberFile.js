@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { formatAge } from '../../utils/time';
 import { AppText } from '../AppText';
+import { describeMember } from '../../utils/members';
 import { MemberRow } from '../MemberRow';
 import { Row, Stack } from '../Stack';
 import { Tag } from '../Tag';
@@ -33,11 +34,10 @@ export function HistoryTags({ member: { status, history } }) {
 
 /** A member with their history, leading to their record. `since` is when their item began to wait. */
 export function MemberFile({ member, since }) {
-  const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const displayName = useNameOf()(member);
   const isViewer = useAccount()?.id === member.id;
-  const detail = member.username && `@${member.username} · ${t(`accountTypes.${member.accountType}`)}`;
+  const detail = member.username && describeMember(member);
   const open = () =>
     isViewer ? navigation.navigate('MyProfile') : navigation.push('MemberRecord', { memberId: member.id });
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { describeMember } from '../../utils/members';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
@@ -15,8 +16,8 @@ export function PersonCard({ person }) {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const styles = useStyles();
-  const { id, displayName, username, accountType, experience, bio, activity, distance } = person;
-  const handle = `@${username} · ${t(`accountTypes.${accountType}`)}`;
+  const { id, displayName, experience, bio, activity, distance } = person;
+  const handle = describeMember(person);
   const facts = [
     distance && t(`distance.${distance}`),
     activity && t(`activity.${activity}`),

@@ -6,6 +6,7 @@ import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
 import { isOver } from '../../rules/plans';
+import { describeMember } from '../../utils/members';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
@@ -56,11 +57,7 @@ export function GuestList({ plan, status }) {
   const unnamed = query.data && !query.hasNextPage ? count - query.items.length : 0;
   const heading = over ? 'signedUp' : status === 'going' && plan.capacity ? 'goingOf' : status;
   const detailOf = (guest) =>
-    [
-      t(`accountTypes.${guest.accountType}`),
-      guest.unlisted && t('guests.unlisted'),
-      guest.invitation === 'cohost' && t('invite.asked'),
-    ]
+    [describeMember(guest), guest.unlisted && t('guests.unlisted'), guest.invitation === 'cohost' && t('invite.asked')]
       .filter(Boolean)
       .join(' · ');
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlanMembers } from '../../hooks/plans/usePlan';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
 import { AppText } from '../AppText';
+import { describeMember } from '../../utils/members';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -20,7 +21,7 @@ function JoinRequest({ plan, member }) {
   });
   return (
     <Stack gap="sm">
-      <MemberRow member={member} detail={t(`accountTypes.${member.accountType}`)} />
+      <MemberRow member={member} detail={describeMember(member)} />
       {member.note && <Banner icon="chatbox-ellipses-outline" body={member.note} />}
       <Row>
         <Button
