@@ -8,7 +8,7 @@ const schedule = (saturday) => [
     day: -12,
     hours: ['11:00', '16:00'],
     going: [0, 2, 6, 8],
-    title: 'Lazy Sunday with board games',
+    title: 'Lazy day with board games',
     chat: [
       [1, 'We are bringing the big blanket and three games.'],
       [2, 'I want a rematch.'],
