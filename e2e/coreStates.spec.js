@@ -161,6 +161,21 @@ test('on a small phone, a plan of several days has its start and its end each on
   }
 });
 
+test('on a small phone, the hours of a plan stay together when its day takes most of the line', async ({
+  server,
+  openApp,
+}) => {
+  const { hostPlan, inHours } = await preparePlans(server);
+  const host = await server.join();
+  const day = inHours(72).slice(0, 10);
+  const plan = await hostPlan(host, { startsAt: `${day}T09:00:00Z`, endsAt: `${day}T20:00:00Z` });
+  const page = await openApp(host, `plans/${plan.id}`, { viewport: { width: 320, height: 568 }, locale: 'en-US' });
+  expect(await text(page, /AM\W+\d/).evaluate(drawnLines)).toEqual([
+    expect.stringMatching(/·$/),
+    expect.stringMatching(/^\d+:00\sAM\W+\d+:00\sPM$/),
+  ]);
+});
+
 test('the Tab key goes down the feed in order, also once its rows are being reused', async ({ server, openApp }) => {
   const POSTS = 30;
   const authors = await server.joinAll('Ann', 'Ben', 'Cleo', 'Dan');

@@ -30,6 +30,9 @@ export function formatSpan({ startsAt, endsAt }, timeZone) {
     : t('plans:time.spanOfDays', { start, end: formatMoment(endsAt, timeZone) });
 }
 
+/** `formatSpan` without the characters that steer its line breaks, for text that leaves the app. */
+export const formatPlainSpan = (plan, timeZone) => formatSpan(plan, timeZone).replace(/\u2060?\s/g, ' ');
+
 export function differsFromOwnTime(instant, timeZone) {
   const [there, here] = [toWallClock(instant, timeZone), toWallClock(instant)];
   return there.time !== here.time || there.date !== here.date;

@@ -6,7 +6,7 @@ import { refreshPlans } from '../../services/plans/ownPlans';
 import { saveFromServer } from '../../services/saveFile';
 import { shareText } from '../../services/shareText';
 import { confirm } from '../../stores/overlayStore';
-import { formatSpan, zoneName } from '../../utils/planTime';
+import { formatPlainSpan, zoneName } from '../../utils/planTime';
 
 /** What a member can do with a plan in one step. `busy` lasts until the screen shows the result. */
 export function usePlanActions(plan) {
@@ -28,7 +28,7 @@ export function usePlanActions(plan) {
 
   function whereabouts() {
     const { name, lat, lng, timeZone } = plan.place;
-    const time = t('time.inZone', { time: formatSpan(plan, timeZone).replace('\n', ' '), zone: zoneName(timeZone) });
+    const time = t('time.inZone', { time: formatPlainSpan(plan, timeZone), zone: zoneName(timeZone) });
     return t('whereabouts', { place: name, point: `${lat.toFixed(4)}, ${lng.toFixed(4)}`, time });
   }
 

@@ -1,5 +1,5 @@
 import { fromWallClock } from '../../rules/wallClock';
-import { formatMoment, zoneName } from '../planTime';
+import { formatMoment, formatPlainSpan, zoneName } from '../planTime';
 
 const NOON = '2030-07-06T12:00:00Z';
 const UNLISTED = ['Asia/Kolkata', 'Europe/Kyiv', 'America/Ciudad_Juarez', 'US/Eastern'];
@@ -27,4 +27,11 @@ test.each([
   expect(formatMoment(NOON, zone)).toMatch(shown);
   expect(zoneName(zone)).toBe(name);
   expect(fromWallClock({ date: '2030-07-06', time }, zone)).toEqual(new Date(NOON));
+});
+
+test.each([
+  ['2030-07-06T14:00:00Z', 'Sat, Jul 6, 2030 · 2:00 PM – 4:00 PM'],
+  ['2030-07-07T14:00:00Z', 'Sat, Jul 6, 2030 · 2:00 PM until Sun, Jul 7, 2030 · 4:00 PM'],
+])('the times of a plan that ends at %s are shared as one line with ordinary spaces', (endsAt, shared) => {
+  expect(formatPlainSpan({ startsAt: NOON, endsAt }, 'Europe/Berlin')).toBe(shared);
 });
