@@ -1,15 +1,17 @@
 import { milliseconds } from 'date-fns/milliseconds';
+import { z } from 'zod';
 
 import { id } from '../../../rules/fields.js';
 import { cellsAround } from '../../../rules/geohash.js';
 import { ACTIVITY_BANDS, NEARBY_BANDS, NEW_MEMBER_DAYS } from '../../../rules/people.js';
 import { empty, raw, sql } from '../../platform/database/index.js';
 import { firstRows, readCursor } from '../../platform/paging.js';
-import { joinViewer } from '../members/visibility.js';
+import { canSee, joinViewer } from '../members/visibility.js';
 import { isListed, pageThroughParts, personCard, toPeoplePage, utcDay } from './listing.js';
 
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const ANCHORS = 4;
 
 const daysBefore = (now, days) => new Date(now - milliseconds({ days }));
 
@@ -59,16 +61,23 @@ async function listNearby(context, viewer, page) {
   return listBands(context, viewer, bands, page);
 }
 
+/**
+ * Others see only the month in which someone joined, so the cursor names members and no time. It names the last few,
+ * so that the list goes on if one has since left the viewer's sight.
+ */
 async function listNew({ db, clock }, viewer, { cursor, limit }) {
   const now = clock.now();
-  const after = readCursor(cursor);
+  const anchorIds = readCursor(cursor, z.array(id).max(ANCHORS));
+  const afterAnchors = sql`and (member.joined_at, member.id) < (
+    select anchor.joined_at, anchor.id from members anchor ${joinViewer(viewer.id)}
+    where anchor.id = any (${anchorIds}::uuid[]) and ${canSee('anchor')} order by anchor.joined_at, anchor.id limit 1)`;
   const newest = sql`
-    select member.id, member.joined_at, ${personCard(now)} as person from members member ${joinViewer(viewer.id)}
-    where member.joined_at > ${daysBefore(now, NEW_MEMBER_DAYS)} and ${isListed(now)}
-      ${after ? sql`and (member.joined_at, member.id) < (${new Date(after[0])}, ${after[1]})` : empty}
+    select member.id, ${personCard(now)} as person from members member ${joinViewer(viewer.id)}
+    where member.joined_at > ${daysBefore(now, NEW_MEMBER_DAYS)} and ${isListed(now)} ${anchorIds ? afterAnchors : empty}
     order by member.joined_at desc, member.id desc`;
   const rows = await db.rows(firstRows(newest, limit + 1));
-  return toPeoplePage(rows, limit, (row) => [row.joinedAt, row.id]);
+  const shownIds = rows.slice(0, limit).map((row) => row.id);
+  return toPeoplePage(rows, limit, () => [...(anchorIds ?? []), ...shownIds].slice(-ANCHORS));
 }
 
 export const SEGMENTS = { active: listActive, new: listNew, nearby: listNearby };

@@ -84,6 +84,17 @@ test('New lists the last 30 days, newest first', async () => {
   assert.deepEqual(idsOf(await walk(viewer, '/members?segment=new')), idsOf({ items: joined.slice(1).reverse() }));
 });
 
+test('New’s cursor holds no time, and goes on after its last member blocks the viewer', async () => {
+  const joined = [];
+  for (const day of [1, 2, 3, 4]) joined.unshift(await joinAt(`2034-01-0${day}T12:00Z`));
+  const viewer = await joinAt('2034-01-10T12:00Z');
+  const { next } = await viewer.get('/members?segment=new&limit=2');
+  assert.deepEqual(JSON.parse(Buffer.from(next, 'base64url')), [joined[0].id, joined[1].id]);
+
+  await joined[1].put(`/blocks/${viewer.id}`);
+  assert.deepEqual(idsOf(await viewer.get(`/members?segment=new&cursor=${next}`)), [joined[2].id, joined[3].id]);
+});
+
 test('Nearby lists coarse bands from the closest out, and no cell', async () => {
   const northOfBerlin = (km) => geohashOf({ lat: 52.52 + km / 111, lng: 13.4 });
   const members = [];

@@ -17,7 +17,7 @@ export const dropInSchema = z.object({
 });
 
 const columns = (now) => sql`drop_in.id, place_id, member_id as user_id, timing as "when", expires_at,
-  drop_in.created_at, ${memberCard('member', now)} as member`;
+  ${memberCard('member', now)} as member`;
 
 export async function dropIn(context, viewer, placeId, { when }) {
   const { timeZone } = await requirePlace(context, viewer, placeId);
@@ -35,6 +35,7 @@ export async function dropIn(context, viewer, placeId, { when }) {
 export const removeDropIn = ({ db }, viewer, placeId) =>
   db.rows(sql`delete from drop_ins where member_id = ${viewer.id} and place_id = ${placeId}`);
 
+/** Those that end soonest come first. When one was made is not shown, so it stays out of the cursor too. */
 export async function listDropIns(context, viewer, placeId, { cursor, limit }) {
   await requirePlace(context, viewer, placeId);
   const after = readCursor(cursor);
@@ -42,9 +43,9 @@ export async function listDropIns(context, viewer, placeId, { cursor, limit }) {
   const rows = await context.db.rows(sql`
     select ${columns(now)} from drop_ins drop_in join members member on member.id = member_id ${joinViewer(viewer.id)}
     where place_id = ${placeId} and expires_at > ${now} and ${canSee('member')}
-      ${after ? sql`and (drop_in.created_at, drop_in.id) < (${after[0]}, ${after[1]})` : empty}
-    order by drop_in.created_at desc, drop_in.id desc limit ${limit + 1}`);
-  return toPage(rows, limit);
+      ${after ? sql`and (expires_at, drop_in.id) > (${after[0]}, ${after[1]})` : empty}
+    order by expires_at, drop_in.id limit ${limit + 1}`);
+  return toPage(rows, limit, (row) => [row.expiresAt, row.id]);
 }
 
 /** Where a member has been is not kept. */

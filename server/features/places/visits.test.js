@@ -40,10 +40,19 @@ test('blocks and hide rules hold in drop-ins and comments', async () => {
     await member.put(`${place}/drop-in`, { when: 'now' });
     await member.post(`${place}/comments`, { clientId: 'seen', text: 'Calm today' });
   }
-  for (const list of ['drop-ins', 'comments']) {
-    assert.deepEqual(await membersAt(sam, `${place}/${list}`), [blocking.id, hiding.id, robin.id]);
+  const oldestFirst = [robin.id, hiding.id, blocking.id];
+  for (const [list, everyone] of Object.entries({ 'drop-ins': oldestFirst, comments: oldestFirst.toReversed() })) {
+    assert.deepEqual(await membersAt(sam, `${place}/${list}`), everyone);
     assert.deepEqual(await membersAt(couple, `${place}/${list}`), [robin.id]);
   }
+});
+
+test('the drop-ins’ cursor holds only what the page shows', async () => {
+  const place = await newPlace();
+  for (const member of [robin, sam]) await member.put(`${place}/drop-in`, { when: 'weekend' });
+  const { items, next } = await sam.get(`${place}/drop-ins?limit=1`);
+  assert.deepEqual(JSON.parse(Buffer.from(next, 'base64url')), [items[0].expiresAt, items[0].id]);
+  assert.equal((await readAll(sam, `${place}/drop-ins`, 1)).length, 2);
 });
 
 test('ratings given at once all count, and one goes with its account', async () => {
