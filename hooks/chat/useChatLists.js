@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { conversationsQuery, friendsQuery, requestsQuery } from '../../services/chat/chatLists';
+import { followGroupClosely } from '../../services/chat/watchChatLists';
 import { usePages } from '../usePagedQuery';
 
 export const CONVERSATIONS_KEY = conversationsQuery.queryKey;
@@ -11,6 +13,8 @@ export function useConversations() {
   const items = useMemo(() => [...new Map(query.items.map((item) => [item.id, item])).values()], [query.items]);
   return { ...query, items };
 }
+
+export const useCloseFollowing = () => useFocusEffect(followGroupClosely);
 
 export const useRequests = (box) => usePages(requestsQuery(box));
 

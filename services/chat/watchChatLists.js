@@ -13,19 +13,30 @@ const CONTACT_EVENTS = [
   'request.update',
   'friends.update',
 ];
-// Every member hears each message in the Community group, and must not refetch for each.
-const REST_MS = { personal: 300, group: 4000 };
+// Every member hears each message in the Community group, and must not refetch for each: least of all from another tab.
+const REST_MS = { personal: 300, groupOnShow: 4000, group: 30_000 };
+
+const lanes = createLanes();
+const refetch = (pace) => lanes.run(pace, refetchAndRest);
+let groupPace = 'group';
 
 async function refetchAndRest(pace) {
   await refetchAfresh('conversations');
   await new Promise((resolve) => setTimeout(resolve, REST_MS[pace]));
 }
 
+/** For while the Chats tab is on show. Returns the function that ends it. */
+export function followGroupClosely() {
+  groupPace = 'groupOnShow';
+  if (lanes.isBusy('group')) refetch(groupPace);
+  return () => {
+    groupPace = 'group';
+  };
+}
+
 /** Keeps the lists of the Chats tab and its badge current. Counts come from the server, so devices agree. */
 export function watchChatLists() {
-  const lanes = createLanes();
-  const refetch = (pace) => lanes.run(pace, refetchAndRest);
-  const onMessage = ({ conversationId }) => refetch(conversationId === COMMUNITY_ID ? 'group' : 'personal');
+  const onMessage = ({ conversationId }) => refetch(conversationId === COMMUNITY_ID ? groupPace : 'personal');
 
   const stops = [
     // What the badge counts can be read with no signal, even if the tab was never opened.

@@ -5,6 +5,7 @@ import { RequestList } from '../../components/chat/RequestList';
 import { RoundButton } from '../../components/RoundButton';
 import { Segments } from '../../components/Segments';
 import { TabScreen } from '../../components/TabScreen';
+import { useCloseFollowing } from '../../hooks/chat/useChatLists';
 import { useUnreadCounts } from '../../hooks/chat/useChatsBadge';
 
 const BOXES = { requests: 'in', sent: 'out' };
@@ -12,6 +13,7 @@ const BOXES = { requests: 'in', sent: 'out' };
 export function ChatsScreen({ navigation, route }) {
   const { t } = useTranslation('chat');
   const unread = useUnreadCounts();
+  useCloseFollowing();
   const segment = BOXES[route.params?.segment] ? route.params.segment : 'chats';
   const show = (chosen) => navigation.setParams({ segment: chosen });
   const options = [
