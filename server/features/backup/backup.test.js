@@ -4,14 +4,19 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pg from 'pg';
 
 import { buildCommunity } from '../../audit/community.js';
+import { readConfig } from '../../config.js';
 import { say, textsOf } from '../../testing/chat.js';
 import { createClient } from '../../testing/client.js';
 import { runCli } from '../../testing/process.js';
 import { startTestServer } from '../../testing/server.js';
 import { createStorage } from '../../testing/storage.js';
 import { listSequences, listTables } from './catalogue.js';
+import { restore } from './restore.js';
 
 async function contentsOf({ db, context: { files } }) {
   const contents = { sequences: (await listSequences(db)).map(Object.values).sort() };
@@ -41,6 +46,21 @@ test('a backup taken while the server runs restores whole, and the copy goes on 
   const member = createClient(copy, friend.token);
   await say(await member.connect(), 'community', 'Still here');
   assert.equal((await textsOf(member, 'community')).at(-1), 'Still here');
+});
+
+// The timeout turns a restore that waits for ever into a failure.
+test('a database that is slow to begin misses nothing of the archive', { timeout: 120_000 }, async (t) => {
+  const { query } = pg.Client.prototype;
+  t.mock.method(pg.Client.prototype, 'query', function (...call) {
+    return call[0] === 'begin' ? sleep(300).then(() => query.apply(this, call)) : query.apply(this, call);
+  });
+  const storage = await createStorage();
+  await restore(readConfig(storage.env), file, console);
+  t.mock.restoreAll();
+
+  const copy = await startTestServer({ storage });
+  t.after(copy.stop);
+  assert.deepEqual((await contentsOf(copy)).posts, (await contentsOf(source)).posts);
 });
 
 test('a damaged archive leaves nothing, and nothing is ever overwritten', async (t) => {

@@ -71,9 +71,11 @@ export async function restore(config, file, log) {
       throw new OperatorError('There is data here already. Restore into an empty DATA_DIR and database.');
     }
     const unzipped = createGunzip().once('error', (error) => (damage = error));
-    const entries = pipeline(createReadStream(file), unzipped, tar.extract(), () => {});
+    const archive = pipeline(createReadStream(file), unzipped, tar.extract(), () => {});
+    // Before anything is awaited: an entry that arrives with no iterator is dropped, and the archive then stalls.
+    const entries = archive[Symbol.asyncIterator]();
     await db.transaction((tx) =>
-      loadArchive(tx, entries[Symbol.asyncIterator](), async (key, content) => {
+      loadArchive(tx, entries, async (key, content) => {
         saved.push(key);
         await files.write(key, content);
       }),
