@@ -12,7 +12,7 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith('.test.js') && !file.includes('__tests__'))
     .map((file) => path.join(folder, file));
 const runNodeTests = (env, folders = ['rules', 'server', 'e2e']) =>
-  run('node', ['--test', '--test-reporter=spec', ...folders.flatMap(testsIn)], { env });
+  run('node', ['--test', '--test-reporter=spec', '--test-timeout=900000', ...folders.flatMap(testsIn)], { env });
 
 /** Each suite throws if it fails, and returns the reason if it cannot run here. */
 const SUITES = {
