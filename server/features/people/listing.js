@@ -25,10 +25,13 @@ const ACTIVITY_CASES = raw(
     .join(' '),
 );
 
+/** The month in which the row with this alias joined. Other members are told nothing finer. */
+export const monthJoined = (member) => raw(`to_char(${member}.joined_at at time zone 'UTC', 'YYYY-MM')`);
+
 /** What People and a profile show of the row `member`, as a JSON column. */
 export const personCard = (now) => sql`${memberCard('member', now)}::jsonb || jsonb_build_object(
   'bio', member.bio, 'experience', member.experience,
-  'memberSince', to_char(member.joined_at at time zone 'UTC', 'YYYY-MM'),
+  'memberSince', ${monthJoined('member')},
   'activity', (select case ${ACTIVITY_CASES} end from (values (${utcDay(now)}::date - member.active_on)) gap (days_ago)))`;
 
 /** Whether the row `member` belongs in `viewer`'s lists and searches. */

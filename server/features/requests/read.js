@@ -6,7 +6,7 @@ import { empty, sql } from '../../platform/database/index.js';
 import { readCursor, toPage } from '../../platform/paging.js';
 import { memberCard } from '../members/card.js';
 import { canSee, joinViewer } from '../members/visibility.js';
-import { personSchema } from '../people/listing.js';
+import { monthJoined, personSchema } from '../people/listing.js';
 import { mutualFriendCount } from '../people/mutualFriends.js';
 import { isInInbox, isInOutbox } from './relation.js';
 
@@ -36,7 +36,7 @@ const selectRequests = (viewerId, now) => sql`
     request.created_at, case when request.from_id = viewer.id then 'out' else 'in' end as box,
     case when ${isInOutbox} then 'pending' else request.state end as state,
     ${memberCard('counterpart', now)} as member, counterpart.bio,
-    to_char(counterpart.joined_at at time zone 'UTC', 'YYYY-MM') as member_since, ${mutualFriendCount('counterpart')} as mutual_friends
+    ${monthJoined('counterpart')} as member_since, ${mutualFriendCount('counterpart')} as mutual_friends
   from requests request ${joinViewer(viewerId)} ${joinCounterpart}
   where ${canSee('counterpart')}`;
 
