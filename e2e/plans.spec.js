@@ -47,14 +47,14 @@ test('a plan is created, asked for, approved, waited for, chatted about, changed
   await button(hosts, 'Create plan').click();
   await expect(text(hosts, 'The end must come after the start.')).toBeVisible();
   await hosts.getByLabel('End time').fill('18:00');
-  await expect(text(hosts, /Berlin time\. Your time:\s.*08:00/)).toBeVisible();
+  await expect(text(hosts, /Berlin time\. Your time:\n.*08:00/)).toBeVisible();
   await inspect(hosts, 'plan-form');
   await button(hosts, 'More options').click();
   await hosts.getByRole('switch', { name: 'Approve who joins' }).click();
   await field(hosts, 'Meeting point').fill(MEETING_POINT);
   await inspect(hosts, 'plan-form-extras');
   await button(hosts, 'Create plan').click();
-  await expect(text(hosts, /14:00\W+18:00/)).toBeVisible();
+  await expect(text(hosts, /14:00\u00a0–\u2060\u00a018:00/)).toBeVisible();
   const [plan] = (await host.get('/me/plans')).items;
   expect(plan.startsAt).toBe(`${year}-07-10T12:00:00.000Z`);
 
@@ -90,7 +90,7 @@ test('a plan is created, asked for, approved, waited for, chatted about, changed
   await button(hosts, 'Edit plan').click();
   await hosts.getByLabel('Start time').fill('15:00');
   await button(hosts, 'Save changes').click();
-  await expect(text(bens, /15:00\W+18:00/)).toBeVisible();
+  await expect(text(bens, /15:00\u00a0–\u2060\u00a018:00/)).toBeVisible();
 
   await button(hosts, 'Plan options').click();
   await button(hosts, 'Cancel plan').click();
