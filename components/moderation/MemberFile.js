@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
+import { describeMember } from '../../utils/members';
 import { formatAge } from '../../utils/time';
 import { AppText } from '../AppText';
-import { describeMember } from '../../utils/members';
 import { MemberRow } from '../MemberRow';
 import { Row, Stack } from '../Stack';
 import { Tag } from '../Tag';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlanMembers } from '../../hooks/plans/usePlan';
 import { usePlanActions } from '../../hooks/plans/usePlanActions';
-import { AppText } from '../AppText';
 import { describeMember } from '../../utils/members';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -5,8 +5,6 @@ import { conversationsQuery, friendsQuery, requestsQuery } from '../../services/
 import { followGroupClosely } from '../../services/chat/watchChatLists';
 import { usePages } from '../usePagedQuery';
 
-export const CONVERSATIONS_KEY = conversationsQuery.queryKey;
-
 export function useConversations() {
   const query = usePages(conversationsQuery);
   // A conversation that moves between two fetches can be on both pages.

@@ -2,16 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { conversationsQuery } from '../../services/chat/chatLists';
 import { ChatService } from '../../services/chat/ChatService';
 import { EMPTY_THREAD } from '../../services/chat/engine/timeline';
 import { queryClient } from '../../services/QueryService';
 import { useHistoryStore, useOutboxStore } from '../../stores/chat/chatStores';
-import { CONVERSATIONS_KEY } from './useChatLists';
 import { useOnScreen } from './useOnScreen';
 
 const fromList = (id) =>
   queryClient
-    .getQueryData(CONVERSATIONS_KEY)
+    .getQueryData(conversationsQuery.queryKey)
     ?.pages.flatMap(({ items }) => items)
     .find((conversation) => conversation.id === id);
 
